@@ -1,0 +1,2 @@
+/** The direct link to the paired watch. */
+export type WatchLink = object;
