@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Watch2FA</string>
+    <string name="app_name">Watch 2FA</string>
 </resources>

@@ -1,0 +1,33 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <group
+        android:scaleX="0.72"
+        android:scaleY="0.72"
+        android:translateX="18"
+        android:translateY="18">
+        <!-- Watch band -->
+        <path
+            android:fillAlpha="0.4"
+            android:fillColor="#FFFFFF"
+            android:pathData="M41 14h18l2 13H39zM39 73h22l-2 13H41z" />
+        <!-- Dial and countdown track -->
+        <path
+            android:fillColor="#0B7A6B"
+            android:pathData="M26 50a24 24 0 1 1 48 0a24 24 0 1 1 -48 0z"
+            android:strokeColor="#6FC4B7"
+            android:strokeWidth="6" />
+        <!-- Countdown -->
+        <path
+            android:pathData="M50 26A24 24 0 1 1 26.365 54.168"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="6" />
+        <!-- Keyhole -->
+        <path
+            android:fillColor="#FFFFFF"
+            android:pathData="M44.5 46.5a5.5 5.5 0 1 1 11 0a5.5 5.5 0 1 1 -11 0zM47.4 49h5.2L54 60h-8z" />
+    </group>
+</vector>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0B100F</color>
+    <color name="accent">#43D9BC</color>
+</resources>

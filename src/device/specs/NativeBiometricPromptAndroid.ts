@@ -1,0 +1,8 @@
+import {TurboModuleRegistry, type TurboModule} from 'react-native';
+
+export interface Spec extends TurboModule {
+  /** Asks for a strong biometric or the screen lock. Resolves with `false` on cancel or failure. */
+  authenticate(title: string): Promise<boolean>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('BiometricPromptAndroid');

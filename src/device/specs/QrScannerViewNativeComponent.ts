@@ -1,0 +1,17 @@
+import {
+  codegenNativeComponent,
+  type CodegenTypes,
+  type HostComponent,
+  type ViewProps,
+} from 'react-native';
+
+export interface NativeProps extends ViewProps {
+  isTorchOn: boolean;
+  onScan: CodegenTypes.DirectEventHandler<Readonly<{text: string}>>;
+  onReady: CodegenTypes.DirectEventHandler<Readonly<{hasTorch: boolean}>>;
+  onUnavailable: CodegenTypes.DirectEventHandler<null>;
+}
+
+export default codegenNativeComponent<NativeProps>('QrScannerView', {
+  excludedPlatforms: ['iOS'],
+}) as HostComponent<NativeProps>;
