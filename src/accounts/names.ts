@@ -1,4 +1,6 @@
 export const MAX_NAME_LENGTH = 64;
+/** Bounds the cost of NFC normalization, which is quadratic in a run of combining marks. */
+const MAX_INPUT_LENGTH = 1024;
 
 const LINE_SEPARATORS = /[\t\n\r\u2028\u2029]+/g;
 /** Control characters, bidirectional formatting characters and the byte-order mark. */
@@ -14,7 +16,7 @@ function removeUnpairedSurrogates(text: string): string {
 
 /** Returns trimmed NFC text without control characters, cut to `MAX_NAME_LENGTH` code points. */
 export function normalizeName(text: string): string {
-  const name = removeUnpairedSurrogates(text)
+  const name = removeUnpairedSurrogates(text.trimStart().slice(0, MAX_INPUT_LENGTH))
     .replace(LINE_SEPARATORS, ' ')
     .replace(UNSAFE_CHARACTERS, '')
     .normalize('NFC')

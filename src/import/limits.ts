@@ -5,6 +5,8 @@ export const MAX_IMAGE_COUNT = 20;
 export const MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024;
 /** Valid and rejected entries of one file. */
 export const MAX_ENTRY_COUNT = 5000;
+/** A URI in a file can hold notes or hundreds of accounts, so it may exceed a QR code. */
+export const MAX_FILE_URI_LENGTH = 128 * 1024;
 /** QR codes of one Google Authenticator export. */
 export const MAX_BATCH_SIZE = 500;
 

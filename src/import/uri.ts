@@ -31,12 +31,8 @@ const ESCAPED_CHARACTER = new RegExp(
 );
 
 /** Decodes once. An invalid escape stays literal. */
-export function decodePercentEscapes(text: string): string {
-  try {
-    return decodeURIComponent(text);
-  } catch {
-    return text.replace(ESCAPED_CHARACTER, decodeURIComponent);
-  }
+function decodePercentEscapes(text: string): string {
+  return text.replace(ESCAPED_CHARACTER, decodeURIComponent);
 }
 
 /**

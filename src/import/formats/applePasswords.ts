@@ -1,0 +1,7 @@
+import type {CsvFormat} from '../csv';
+
+export const applePasswordsCsv: CsvFormat = {
+  titleColumn: 'title',
+  usernameColumn: 'username',
+  otpColumn: 'otpauth',
+};
