@@ -1,6 +1,7 @@
 // Must be first: libraries read these globals when they are imported.
 import './src/device/setUpRuntime';
 
+import {createElement} from 'react';
 import {AppRegistry} from 'react-native';
 import {name as appName} from './app.json';
 import {App} from './src/app/App';
@@ -9,7 +10,7 @@ import {createDeviceServices} from './src/device/createDeviceServices';
 const services = createDeviceServices();
 
 function Root() {
-  return <App services={services} />;
+  return createElement(App, {services});
 }
 
 AppRegistry.registerComponent(appName, () => Root);
