@@ -1,9 +1,4 @@
-import {
-  codegenNativeComponent,
-  type CodegenTypes,
-  type HostComponent,
-  type ViewProps,
-} from 'react-native';
+import {codegenNativeComponent, type CodegenTypes, type ViewProps} from 'react-native';
 
 export interface NativeProps extends ViewProps {
   isTorchOn: boolean;
@@ -14,4 +9,4 @@ export interface NativeProps extends ViewProps {
 
 export default codegenNativeComponent<NativeProps>('QrScannerView', {
   excludedPlatforms: ['iOS'],
-}) as HostComponent<NativeProps>;
+});
