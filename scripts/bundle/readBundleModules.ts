@@ -8,7 +8,12 @@ export type BundleModule = {
   path: string;
   /** The module as it ships: transformed, and without its `__DEV__` branches. */
   code: string;
+  /** The `path` of each module that this one imports. */
+  importedPaths: string[];
 };
+
+/** The end of Metro's `__d(factory, moduleId, dependencyIds)`. Polyfills have no such call. */
+const MODULE_DEFINITION_END = /\},(\d+)(?:,\[([\w,]*)\])?\);$/m;
 
 /** Metro writes an index map with one section per module. */
 const IndexMapSchema = v.object({
@@ -27,9 +32,16 @@ const IndexMapSchema = v.object({
 export function readBundleModules(paths: BundlePaths): BundleModule[] {
   const lines = readFileSync(paths.bundle, 'utf8').split(/\r\n?|[\n\u2028\u2029]/);
   const {sections} = v.parse(IndexMapSchema, JSON.parse(readFileSync(paths.sourceMap, 'utf8')));
-  return sections.map(({offset, map}, sectionIndex) => ({
-    path: path.relative('.', map.sources[0]).replaceAll(path.sep, '/'),
-    code: lines.slice(offset.line, sections[sectionIndex + 1]?.offset.line).join('\n'),
+  const modules = sections.map(({offset, map}, sectionIndex) => {
+    const code = lines.slice(offset.line, sections[sectionIndex + 1]?.offset.line).join('\n');
+    const [, id, dependencyIds] = MODULE_DEFINITION_END.exec(code) ?? [];
+    const modulePath = path.relative('.', map.sources[0]).replaceAll(path.sep, '/');
+    return {id, path: modulePath, code, dependencyIds: dependencyIds?.split(',') ?? []};
+  });
+  const pathsById = new Map(modules.map(module => [module.id, module.path]));
+  return modules.map(({id, dependencyIds, ...module}) => ({
+    ...module,
+    importedPaths: dependencyIds.flatMap(dependencyId => pathsById.get(dependencyId) ?? []),
   }));
 }
 

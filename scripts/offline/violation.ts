@@ -1,0 +1,1 @@
+export type Violation = {path: string; message: string};
