@@ -1,6 +1,6 @@
-import {statSync} from 'node:fs';
+import {rmSync, statSync} from 'node:fs';
 import {buildBundle, compileBytecode} from './bundle/buildBundle';
-import {getBundlePaths, PLATFORMS} from './bundle/bundlePaths';
+import {BUNDLE_DIRECTORY, getBundlePaths, PLATFORMS} from './bundle/bundlePaths';
 import {
   type BundleModule,
   getPackageDirectory,
@@ -24,6 +24,9 @@ function printLargestPackages(modules: BundleModule[]): void {
     console.log(`${formatSize(byteCount).padStart(10)}  ${name}`);
   }
 }
+
+// After a failed build, the checks must not find the previous bundles.
+rmSync(BUNDLE_DIRECTORY, {recursive: true, force: true});
 
 for (const platform of PLATFORMS) {
   const paths = getBundlePaths(platform);
