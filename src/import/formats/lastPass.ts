@@ -12,8 +12,6 @@ const FileSchema = v.object({
 const AccountSchema = v.object({
   issuerName: NameSchema,
   userName: NameSchema,
-  originalIssuerName: NameSchema,
-  originalUserName: NameSchema,
   secret: SecretSchema,
   algorithm: ParameterSchema,
   digits: ParameterSchema,
@@ -33,8 +31,8 @@ export const lastPassJson: JsonFormat = {
     const {accounts, folders} = v.parse(FileSchema, json);
     const folderIndexes = new Map(folders.map((folder, index) => [folder.id, index]));
     return readItems(accounts, AccountSchema, ({folderData, ...account}) => ({
-      issuer: account.issuerName || account.originalIssuerName,
-      label: account.userName || account.originalUserName,
+      issuer: account.issuerName,
+      label: account.userName,
       secret: account.secret,
       algorithm: account.algorithm,
       digits: account.digits,
