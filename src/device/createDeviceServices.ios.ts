@@ -1,6 +1,6 @@
 import type {Services} from '../services/services';
-import {getCameraPermission, requestCameraPermission} from './cameraPermission';
 import {createSharedServices} from './createSharedServices';
+import {getCameraPermission, requestCameraPermission} from './ios/cameraPermission';
 import {keystore} from './ios/keystore';
 import {hidePrivacyCoverWhenActive} from './ios/privacyCover';
 import {ScannerView} from './ios/ScannerView';

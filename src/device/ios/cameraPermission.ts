@@ -1,5 +1,5 @@
 import {VisionCamera} from 'react-native-vision-camera';
-import type {CameraPermission} from '../services/camera';
+import type {CameraPermission} from '../../services/camera';
 
 const PERMISSION_BY_STATUS = {
   authorized: 'granted',
@@ -12,7 +12,6 @@ export function getCameraPermission(): Promise<CameraPermission> {
   return Promise.resolve(PERMISSION_BY_STATUS[VisionCamera.cameraPermissionStatus]);
 }
 
-/** Does not read the status again: after a first refusal, Android's is still `not-determined`. */
 export async function requestCameraPermission(): Promise<CameraPermission> {
   return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
 }
