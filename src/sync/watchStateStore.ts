@@ -6,11 +6,11 @@ const ITEM_NAME = 'watch-state';
 export type WatchStateKeystore = Pick<Keystore, 'readItem' | 'writeItem'>;
 
 export type WatchStateStore = {
-  /** Returns `null` until the stored state has been loaded or cleared. */
+  /** Returns `null` until the stored state has been loaded. */
   getState: () => WatchState | null;
   applyMessage: (message: unknown) => void;
   clear: () => void;
-  /** Reads the stored state, once, and merges the acks received before. Never rejects. */
+  /** Reads the stored state and merges the acks received before. Never rejects. */
   load: () => Promise<void>;
   /** Writes the state if it differs from the stored one. Failure is ignored. */
   save: () => void;
@@ -20,6 +20,7 @@ export type WatchStateStore = {
 export function createWatchStateStore(keystore: WatchStateKeystore): WatchStateStore {
   let state: WatchState = {};
   let isLoaded = false;
+  let isStoredStateObsolete = false;
   let storedJson: string | null = null;
   let lastWrite = Promise.resolve();
 
@@ -40,14 +41,14 @@ export function createWatchStateStore(keystore: WatchStateKeystore): WatchStateS
     },
     clear() {
       state = {};
-      isLoaded = true;
+      isStoredStateObsolete = true;
     },
     async load() {
-      const result = isLoaded ? null : await keystore.readItem(ITEM_NAME);
-      // `clear` or another `load` may have run during the read.
-      if (result !== null && !isLoaded) {
+      const result = await keystore.readItem(ITEM_NAME);
+      // Another `load` may have finished during the read.
+      if (!isLoaded) {
         storedJson = result.status === 'found' ? result.value : '{}';
-        state = mergeWatchStates(parseWatchState(storedJson), state);
+        state = mergeWatchStates(isStoredStateObsolete ? {} : parseWatchState(storedJson), state);
         isLoaded = true;
       }
     },

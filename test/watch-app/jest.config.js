@@ -1,0 +1,8 @@
+const rootConfig = require('../../jest.config');
+
+module.exports = {
+  ...rootConfig,
+  rootDir: '../..',
+  roots: ['<rootDir>/test/watch-app'],
+  testPathIgnorePatterns: [],
+};
