@@ -33,7 +33,11 @@ const EXPECTED_VALUES_BY_PATH: Record<string, Plist> = {
     NSPrivacyTracking: false,
     NSPrivacyTrackingDomains: undefined,
   },
-  'WatchApp/Info.plist': {...BUNDLE_VALUES, WKApplication: true},
+  'WatchApp/Info.plist': {
+    ...BUNDLE_VALUES,
+    WKApplication: true,
+    WKCompanionAppBundleIdentifier: '$(APP_BUNDLE_IDENTIFIER)',
+  },
   'WatchWidget/Info.plist': {
     ...BUNDLE_VALUES,
     NSExtension: {NSExtensionPointIdentifier: 'com.apple.widgetkit-extension'},
@@ -76,16 +80,6 @@ function* findValueProblems(plistPath: string, plist: Plist): Generator<string> 
   }
 }
 
-function* findCompanionProblems(iosDirectory: string): Generator<string> {
-  const settings = readFileSync(`${iosDirectory}/Project.xcconfig`, 'utf8');
-  const phoneIdentifier = /^APP_BUNDLE_IDENTIFIER = (\S+)/m.exec(settings)?.[1] ?? '';
-  const validIdentifiers: unknown[] = [phoneIdentifier, '$(APP_BUNDLE_IDENTIFIER)'];
-  const watchPlist = readPlist(`${iosDirectory}/WatchApp/Info.plist`);
-  if (!validIdentifiers.includes(watchPlist?.WKCompanionAppBundleIdentifier)) {
-    yield `WKCompanionAppBundleIdentifier in WatchApp/Info.plist must be ${phoneIdentifier}.`;
-  }
-}
-
 export function* findPlistProblems(iosDirectory: string): Generator<string> {
   const plistPaths = new Set([
     ...Object.keys(EXPECTED_VALUES_BY_PATH),
@@ -99,7 +93,6 @@ export function* findPlistProblems(iosDirectory: string): Generator<string> {
       yield* findValueProblems(plistPath, plist);
     }
   }
-  yield* findCompanionProblems(iosDirectory);
 
   for (const targetName of TARGET_NAMES) {
     for (const filePath of listTargetFiles(iosDirectory, targetName, /\.entitlements$/)) {
