@@ -27,6 +27,11 @@ export const HexSchema = v.pipe(
   v.transform((text): Uint8Array => hex.decode(text)),
 );
 
+/** Stops at the first invalid element: an issue for each of millions would exhaust the memory. */
+export function createArraySchema<Element>(elementSchema: v.GenericSchema<unknown, Element>) {
+  return v.config(v.array(elementSchema), {abortEarly: true});
+}
+
 export function parseJsonBytes(bytes: Uint8Array): unknown {
   return JSON.parse(bytesToUtf8(bytes));
 }

@@ -14,6 +14,7 @@ import type {EntryInput} from '../importEntry';
 import {MAX_PASSWORD_SLOT_COUNT} from '../limits';
 import {
   Base64Schema,
+  createArraySchema,
   FlagSchema,
   HexSchema,
   ItemsSchema,
@@ -45,7 +46,10 @@ const SlotSchema = v.object({
 });
 
 const EncryptedFileSchema = v.object({
-  header: v.object({slots: v.array(v.looseObject({type: v.number()})), params: GcmParamsSchema}),
+  header: v.object({
+    slots: createArraySchema(v.looseObject({type: v.number()})),
+    params: GcmParamsSchema,
+  }),
   db: Base64Schema,
 });
 

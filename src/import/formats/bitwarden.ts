@@ -18,7 +18,7 @@ const ItemSchema = v.object({
 const NonAccountSchema = v.union([
   v.object({deletedDate: v.string()}),
   v.object({
-    type: v.number(),
+    type: v.unknown(),
     login: v.nullish(v.object({totp: v.nullish(v.pipe(v.string(), v.regex(/^\s*$/)))})),
   }),
 ]);
@@ -44,6 +44,10 @@ export const bitwardenCsv: CsvFormat = {
   extraCellCount: 3,
   adjustInput(input, {getCell, extraCells: [, period, digits]}) {
     const isBareSecret = input.type === undefined;
-    return {...input, ...(isBareSecret && {period, digits}), pinned: getCell('favorite') === '1'};
+    return {
+      ...input,
+      ...(isBareSecret && {period, digits}),
+      pinned: Number(getCell('favorite')) === 1,
+    };
   },
 };

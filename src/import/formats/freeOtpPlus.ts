@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {hasItemWithKeys, hasKeys, readItems} from '../exportFormat';
 import type {JsonFormat} from '../exportFormat';
 import {createRejectedInput} from '../importEntry';
-import {ItemsSchema, NameSchema, ParameterSchema, TypeSchema} from '../schemas';
+import {createArraySchema, ItemsSchema, NameSchema, ParameterSchema, TypeSchema} from '../schemas';
 
 const FileSchema = v.object({tokens: ItemsSchema, tokenOrder: v.fallback(ItemsSchema, [])});
 
@@ -13,7 +13,7 @@ const TokenSchema = v.object({
   issuerExt: NameSchema,
   issuerInt: NameSchema,
   label: NameSchema,
-  secret: v.fallback(v.nullable(v.array(SignedByteSchema)), null),
+  secret: v.fallback(v.nullable(createArraySchema(SignedByteSchema)), null),
   algo: ParameterSchema,
   digits: ParameterSchema,
   period: ParameterSchema,

@@ -2,11 +2,18 @@ import * as v from 'valibot';
 import {hasItemWithKeys, hasKeys, readItems} from '../exportFormat';
 import type {JsonFormat} from '../exportFormat';
 import {MAX_ENTRY_COUNT} from '../limits';
-import {FlagSchema, ItemsSchema, NameSchema, ParameterSchema, SecretSchema} from '../schemas';
+import {
+  createArraySchema,
+  FlagSchema,
+  ItemsSchema,
+  NameSchema,
+  ParameterSchema,
+  SecretSchema,
+} from '../schemas';
 
 const FileSchema = v.object({
   accounts: ItemsSchema,
-  folders: v.fallback(v.array(v.object({id: v.number()})), []),
+  folders: v.fallback(createArraySchema(v.object({id: v.number()})), []),
 });
 
 const AccountSchema = v.object({

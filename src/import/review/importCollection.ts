@@ -1,10 +1,8 @@
 import {createUuid} from '../../accounts/uuid';
 import type {GetRandomBytes} from '../../services/crypto';
 import type {ImportEntry} from '../importEntry';
-import {parseScannedText} from '../parseScannedText';
+import {parseScannedText, type ScanResult} from '../parseScannedText';
 import {recordCode, type BatchProgress} from './batchProgress';
-
-export type Scan = ReturnType<typeof parseScannedText>;
 
 /** Where an import's secrets remain readable after it. */
 export type PlaintextSource = 'images' | 'file';
@@ -33,7 +31,7 @@ export const EMPTY_COLLECTION: ImportCollection = {
 };
 
 /** Returns the entry of a scan that is not a Google Authenticator export. */
-export function getSingleLinkEntry({entries, batch}: Scan): ImportEntry | undefined {
+export function getSingleLinkEntry({entries, batch}: ScanResult): ImportEntry | undefined {
   return batch === undefined && entries.length === 1 ? entries[0] : undefined;
 }
 
@@ -53,7 +51,7 @@ export function addEntries(
 export function addScan(
   collection: ImportCollection,
   text: string,
-  {entries, batch}: Scan,
+  {entries, batch}: ScanResult,
   getRandomBytes: GetRandomBytes,
 ): ImportCollection {
   const isNewBatchCode = batch !== undefined && !collection.scannedTexts.includes(text);

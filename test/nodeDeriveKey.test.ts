@@ -1,5 +1,5 @@
-import {nodeDeriveKey} from '../nodeDeriveKey';
-import {deriveKey} from './fakeCrypto';
+import {nodeDeriveKey} from './nodeDeriveKey';
+import {deriveKey} from './fakes/fakeCrypto';
 
 test.each([
   {kdf: 'pbkdf2-sha256', iterations: 10},
