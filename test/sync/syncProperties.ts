@@ -15,6 +15,7 @@ const PLAINTEXTS = [
   new TextDecoder().decode(SECRET),
 ];
 
+const isAck = ({channel}) => channel.startsWith('ack');
 const getVersionKey = (vaultId, revision) => `${vaultId}@${revision}`;
 
 /**
@@ -26,7 +27,7 @@ function createSimulation(watch) {
   const replacedVersions = new Set();
   let highestRevisions = new Map();
   let previousAck = null;
-  let inFlightDeliveries = [];
+  const inFlightDeliveries = [];
   let phoneCount = 0;
   let phone;
 
@@ -119,21 +120,33 @@ function createSimulation(watch) {
     inFlightDeliveries.push(...link.takeDeliveries());
   }
 
-  /** Ends the faults, lets every delayed message arrive, and opens both apps. */
+  /** Ends the faults and opens both apps. Delayed acks arrive in between, newest first. */
   async function recover() {
     await runStep('clearWatchFault');
-    await runStep('lockPhone');
-    await deliverAll(inFlightDeliveries.reverse());
-    inFlightDeliveries = [];
-    link.setManualMode(false);
     await runStep('setInRange', 1);
+    await runStep('lockPhone');
     await runStep('unlockPhone');
+    await deliverAll(inFlightDeliveries.filter(delivery => !isAck(delivery)));
+    await deliverAll(inFlightDeliveries.filter(isAck).reverse());
+    link.setManualMode(false);
     await runStep('openWatchApp');
     await runStep('replace');
   }
 
+  async function replayPayloads() {
+    await deliverAll(link.getTraffic().filter(({channel}) => channel === 'context'));
+    await link.waitUntilIdle();
+  }
+
   link.setManualMode(true);
-  return {link, runStep, recover, getPhone: () => phone, getLatestAck: () => previousAck};
+  return {
+    link,
+    runStep,
+    recover,
+    replayPayloads,
+    getPhone: () => phone,
+    getLatestAck: () => previousAck,
+  };
 }
 
 const STEP_WEIGHTS = {
@@ -179,6 +192,8 @@ export function describeSyncProperties(createWatch) {
       const {vaultId, revision} = simulation.getPhone().getSnapshot();
       expect(simulation.getLatestAck()).toMatchObject({vaultId, ackRevision: revision});
       expect(simulation.getPhone().getStatus()).toEqual({kind: 'synced'});
+
+      await simulation.replayPayloads();
       expectNoPlaintext(simulation.link.getTraffic());
     });
 
