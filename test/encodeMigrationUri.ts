@@ -5,7 +5,19 @@ const ALGORITHM_VALUES = {SHA1: 1, SHA256: 2, SHA512: 3, MD5: 4};
 const DIGIT_COUNT_VALUES = {6: 1, 8: 2};
 const TYPE_VALUES = {hotp: 1, totp: 2};
 
-function writeAccount(account, writer) {
+type MigrationAccount = {
+  issuer: string;
+  label: string;
+  /** Bytes or Base32 text. */
+  secret: Uint8Array | string;
+  algorithm?: keyof typeof ALGORITHM_VALUES;
+  digits?: keyof typeof DIGIT_COUNT_VALUES;
+  type?: keyof typeof TYPE_VALUES;
+};
+
+type Batch = {id?: number; index: number; size: number; version?: number};
+
+function writeAccount(account: MigrationAccount, writer: PbfWriter): void {
   const {issuer, label, secret, algorithm = 'SHA1', digits = 6, type = 'totp'} = account;
   writer.writeBytesField(1, typeof secret === 'string' ? base32nopad.decode(secret) : secret);
   writer.writeStringField(2, `${issuer}:${label}`);
@@ -16,16 +28,15 @@ function writeAccount(account, writer) {
 }
 
 /** Returns the URI that carries the protobuf message `payload`. */
-export function encodeMigrationPayload(payload) {
+export function encodeMigrationPayload(payload: Uint8Array): string {
   return `otpauth-migration://offline?data=${encodeURIComponent(base64.encode(payload))}`;
 }
 
-/**
- * Returns one QR code text of a Google Authenticator export.
- * An account is `{issuer, label, secret, algorithm?, digits?, type?}`, with `secret` as bytes or
- * Base32 text. `batch` is `{id?, index, size, version?}`.
- */
-export function encodeMigrationUri(accounts, batch = {index: 0, size: 1}) {
+/** Returns one QR code text of a Google Authenticator export. */
+export function encodeMigrationUri(
+  accounts: readonly MigrationAccount[],
+  batch: Batch = {index: 0, size: 1},
+): string {
   const writer = new PbfWriter();
   for (const account of accounts) {
     writer.writeMessage(1, writeAccount, account);

@@ -1,0 +1,26 @@
+import {appendAccounts, type NewAccount} from '../accounts/appendAccounts';
+import type {ActionContext} from './actionContext';
+import type {Draft} from './draft';
+import {setState, showToast} from './state';
+
+export type SaveResult = 'saved' | 'failed';
+
+/** Stores `newAccounts` in one commit. On success it closes `draft`; on failure it keeps it. */
+export async function saveNewAccounts(
+  {services, state, drafts, vault}: ActionContext,
+  draft: Draft,
+  newAccounts: readonly NewAccount[],
+  successMessage: string,
+): Promise<SaveResult> {
+  const createdAt = new Date(services.clock.getTimeMs()).toISOString();
+  const {status} = await vault.commitAccounts<'limit_exceeded'>(accounts =>
+    appendAccounts(accounts, newAccounts, createdAt),
+  );
+  if (status !== 'committed') {
+    return 'failed';
+  }
+  drafts.replaceDraft(draft, null);
+  setState(state, {addedAccountId: newAccounts[0]?.id ?? null});
+  showToast(state, {tone: 'success', message: successMessage});
+  return 'saved';
+}
