@@ -46,7 +46,8 @@ const UTF16_BYTE_ORDER_MARKS = [
 ];
 /** The start of an object with a key, or of an array of objects. */
 const JSON_START = /^(?:\{\s*"|\[\s*\{)/;
-const LINE_BREAKS = /[\r\n]+/g;
+/** Any sequence of line breaks other than a single LF. */
+const IRREGULAR_LINE_BREAKS = /[\r\n]{2,}|\r/g;
 const EMPTY_CONTENT = /^(?:\[\s*\])?$/;
 
 function startsWith(bytes: Uint8Array, prefix: readonly number[]): boolean {
@@ -76,7 +77,7 @@ async function readText(text: string, options: DecryptionOptions): Promise<Entry
     throw new ExportFileError(json === undefined ? 'damaged_file' : 'unknown_format');
   }
 
-  const lines = text.replace(LINE_BREAKS, '\n');
+  const lines = text.replace(IRREGULAR_LINE_BREAKS, '\n');
   const inputs = readCsv(lines, CSV_FORMATS) ?? (isUriList(lines) ? readUriList(lines) : undefined);
   if (inputs === undefined) {
     throw new ExportFileError('unknown_format');

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type {CsvFormat} from '../csv';
-import {readItems} from '../exportFormat';
+import {assertEntryCount, readItems} from '../exportFormat';
 import type {JsonFormat} from '../exportFormat';
 import type {EntryInput} from '../importEntry';
 import {addFallbackNames, readOtpField} from '../otpField';
@@ -24,7 +24,13 @@ const NonAccountSchema = v.union([
 ]);
 
 export function readBitwardenItems(json: unknown): EntryInput[] {
-  const items = v.parse(FileSchema, json).items.filter(item => !v.is(NonAccountSchema, item));
+  const items: unknown[] = [];
+  for (const item of v.parse(FileSchema, json).items) {
+    if (!v.is(NonAccountSchema, item)) {
+      items.push(item);
+      assertEntryCount(items.length);
+    }
+  }
   return readItems(items, ItemSchema, ({name, favorite, login}) => ({
     ...addFallbackNames(readOtpField(login.totp), {issuer: name, label: login.username}),
     pinned: favorite,
