@@ -8,6 +8,8 @@ export type WatchLinkState = {
   isAppInstalled: boolean;
   /** The watch is in range and its app is open. A context is also delivered to a closed app. */
   isReachable: boolean;
+  /** Differs for each watch and each installation of the watch app. Absent without either. */
+  installationId?: string;
 };
 
 export type SendFailure = 'too_large' | 'send_failed';

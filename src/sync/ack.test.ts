@@ -36,7 +36,17 @@ describe('parseAck', () => {
 });
 
 test.each(['', 'null', '{"ack": {}}'])('parseWatchState reads %j as an empty state', json => {
-  expect(parseWatchState(json)).toEqual({});
+  expect(parseWatchState(json, 'first')).toEqual({});
+});
+
+test.each([
+  ['first', {ack: ACK}],
+  ['second', {}],
+  [undefined, {}],
+])('parseWatchState keeps the ack of the installation "first" only: %s', (id, expectedState) => {
+  const json = JSON.stringify({ack: ACK, installationId: 'first'});
+
+  expect(parseWatchState(json, id)).toEqual(expectedState);
 });
 
 describe('mergeWatchStates', () => {

@@ -24,6 +24,8 @@ const WatchStateSchema = v.object({
   errorCode: v.optional(ErrorCodeSchema),
 });
 
+const StoredStateSchema = v.object({...WatchStateSchema.entries, installationId: v.string()});
+
 /** What the watch has stored. */
 export type Ack = v.InferOutput<typeof AckSchema>;
 export type WatchErrorCode = v.InferOutput<typeof ErrorCodeSchema>;
@@ -40,10 +42,16 @@ export function parseAck(message: unknown): WatchState {
   return ack.success ? {ack: ack.output} : {};
 }
 
-/** Returns an empty state if `json` is invalid; the watch is then asked for a new ack. */
-export function parseWatchState(json: string): WatchState {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), WatchStateSchema), json);
-  return result.success ? result.output : {};
+/**
+ * Returns an empty state if `json` is invalid or was stored for another `installationId`. The watch
+ * is then asked for a new ack.
+ */
+export function parseWatchState(json: string, installationId: string | undefined): WatchState {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), StoredStateSchema), json);
+  if (!result.success || result.output.installationId !== installationId) {
+    return {};
+  }
+  return {ack: result.output.ack, errorCode: result.output.errorCode};
 }
 
 function isOlderAck(ack: Ack, otherAck: Ack | undefined): boolean {

@@ -9,8 +9,11 @@ export type WatchStateStore = {
   /** Returns `null` until the stored state has been loaded. */
   getState: () => WatchState | null;
   applyMessage: (message: unknown) => void;
+  /** Discards the state and its installation. */
   clear: () => void;
-  /** Reads the stored state and merges the acks received before. Never rejects. */
+  /** Names the installation of the watch app that the state describes. Call it before `load`. */
+  setInstallationId: (installationId: string | undefined) => void;
+  /** Reads the installation's stored state and merges the acks received before. Never rejects. */
   load: () => Promise<void>;
   /** Writes the state if it differs from the stored one. Failure is ignored. */
   save: () => void;
@@ -20,12 +23,12 @@ export type WatchStateStore = {
 export function createWatchStateStore(keystore: WatchStateKeystore): WatchStateStore {
   let state: WatchState = {};
   let isLoaded = false;
-  let isStoredStateObsolete = false;
+  let installationId: string | undefined;
   let storedJson: string | null = null;
   let lastWrite = Promise.resolve();
 
   async function writeState(): Promise<void> {
-    const json = JSON.stringify(state);
+    const json = JSON.stringify({...state, installationId});
     if (isLoaded && json !== storedJson) {
       // A failed write may have deleted the item.
       storedJson = null;
@@ -41,14 +44,17 @@ export function createWatchStateStore(keystore: WatchStateKeystore): WatchStateS
     },
     clear() {
       state = {};
-      isStoredStateObsolete = true;
+      installationId = undefined;
+    },
+    setInstallationId(newInstallationId) {
+      installationId = newInstallationId;
     },
     async load() {
       const result = await keystore.readItem(ITEM_NAME);
       // Another `load` may have finished during the read.
       if (!isLoaded) {
         storedJson = result.status === 'found' ? result.value : '{}';
-        state = mergeWatchStates(isStoredStateObsolete ? {} : parseWatchState(storedJson), state);
+        state = mergeWatchStates(parseWatchState(storedJson, installationId), state);
         isLoaded = true;
       }
     },

@@ -219,6 +219,27 @@ describe('with a synced watch', () => {
     expect(getStatusKind()).toBe('awaiting_key');
   });
 
+  test('awaits the key if the watch was switched while the phone app was not running', async () => {
+    phone.terminate();
+    link.switchWatch(createFakeWatch());
+    await link.waitUntilIdle();
+
+    phone.launch();
+    phone.unlock();
+    await link.waitUntilIdle();
+
+    expect(getStatusKind()).toBe('awaiting_key');
+  });
+
+  test('awaits the key if the watch app was reinstalled between two state reports', async () => {
+    link.setAppInstalled(false);
+    link.setAppInstalled(true);
+
+    await link.waitUntilIdle();
+
+    expect(getStatusKind()).toBe('awaiting_key');
+  });
+
   test('knows which vault the watch acknowledged', () => {
     expect(phone.isVaultAcknowledged('vault-a')).toBe(true);
     expect(phone.isVaultAcknowledged('vault-b')).toBe(false);

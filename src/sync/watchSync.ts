@@ -123,15 +123,22 @@ function createLinkedSync(watchLink: WatchLink, options: WatchSyncOptions): Watc
 
   /** Runs after every event. While the app is locked, events only change the state in memory. */
   function reconcile(): void {
-    if (snapshot !== null) {
-      stateStore.save();
-      sendIfNeeded();
-      reportStatus();
+    if (snapshot === null || linkState === null) {
+      return;
     }
+    if (stateStore.getState() === null) {
+      void stateStore.load().then(reconcile);
+      return;
+    }
+    stateStore.save();
+    sendIfNeeded();
+    reportStatus();
   }
 
   function handleStateChange(state: WatchLinkState): void {
-    if (!state.isPaired || !state.isAppInstalled) {
+    const isOtherInstallation =
+      linkState !== null && linkState.installationId !== state.installationId;
+    if (!state.isPaired || !state.isAppInstalled || isOtherInstallation) {
       // The next watch, or the next installation, may hold another key and other accounts.
       stateStore.clear();
       abandonSend();
@@ -140,6 +147,7 @@ function createLinkedSync(watchLink: WatchLink, options: WatchSyncOptions): Watc
       abandonSend();
     }
     linkState = state;
+    stateStore.setInstallationId(state.installationId);
     reconcile();
   }
 
@@ -178,11 +186,8 @@ function createLinkedSync(watchLink: WatchLink, options: WatchSyncOptions): Watc
       abandonSend();
       if (snapshot === null) {
         reportedStatusJson = null;
-      } else if (stateStore.getState() === null) {
-        void stateStore.load().then(reconcile);
-      } else {
-        reconcile();
       }
+      reconcile();
     },
     syncAgain() {
       isSendForced = true;

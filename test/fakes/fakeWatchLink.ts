@@ -63,6 +63,7 @@ export function createFakeWatchLink(
   let appState: 'never_opened' | 'open' | 'closed' = 'never_opened';
   let listener: WatchLinkListener | null = null;
   let isActivated = false;
+  let discardedSessionCount = 0;
   let isManual = false;
   let contextFailure: SendFailure | null = null;
   let sentContextJson: string | null = null;
@@ -131,12 +132,14 @@ export function createFakeWatchLink(
         isPaired,
         isAppInstalled: hasWatchApp(),
         isReachable: isReachable(),
+        installationId: hasWatchApp() ? `installation-${discardedSessionCount}` : undefined,
       });
     });
     scheduleTask(deliverNext);
   }
 
   function discardSession(): void {
+    discardedSessionCount++;
     appState = 'never_opened';
     sentContextJson = null;
     receivedContext = {};

@@ -1,8 +1,8 @@
-import {DeviceEventEmitter, NativeModules} from 'react-native';
+import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
 
 // The library's JavaScript runs as shipped. The native modules follow its WatchConnectivity.mm.
 
-const CONNECTED_STATE = {isPaired: true, isAppInstalled: true, isReachable: true};
+const CONNECTED_STATE = {isPaired: true, isAppInstalled: true, isReachable: true, installationId: 'first'};
 
 let session;
 let listener;
@@ -23,10 +23,11 @@ NativeModules.WatchConnectivity = {
 NativeModules.WatchSession = {
   activateSession: jest.fn(),
   isActivated: async () => session.isActivated,
+  getInstallationId: async () => session.installationId,
 };
 
 async function subscribe(sessionOverrides = {}) {
-  session = {isActivated: true, isReachable: true, queuedUserInfo: {}, ...sessionOverrides};
+  session = {isActivated: true, isReachable: true, installationId: 'first', queuedUserInfo: {}, ...sessionOverrides};
   unsubscribe = link.subscribe(listener);
   await jest.advanceTimersByTimeAsync(0);
 }
@@ -86,6 +87,20 @@ test.each(['WatchReachabilityChanged', 'WatchPairStatusChanged', 'WatchInstallSt
     expect(listener.onStateChange).toHaveBeenLastCalledWith(CONNECTED_STATE);
   },
 );
+
+test('reads the state again when the app becomes active', async () => {
+  await subscribe();
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+  session.installationId = 'second';
+
+  handleAppStateChange('active');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener.onStateChange).toHaveBeenLastCalledWith({
+    ...CONNECTED_STATE,
+    installationId: 'second',
+  });
+});
 
 test('reactivates the session after a watch switch', async () => {
   await subscribe();

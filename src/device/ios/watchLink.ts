@@ -15,6 +15,7 @@ import type {
   WatchLinkListener,
   WatchLinkState,
 } from '../../services/watchLink';
+import {appState} from '../appState';
 import NativeWatchSession from '../specs/NativeWatchSessionIOS';
 
 const ACTIVATION_POLL_INTERVAL_MS = 100;
@@ -37,12 +38,13 @@ async function readState(): Promise<WatchLinkState> {
   if (!(await waitUntilActivated())) {
     return NO_WATCH;
   }
-  const [isPaired, isAppInstalled, isReachable] = await Promise.all([
+  const [isPaired, isAppInstalled, isReachable, installationId] = await Promise.all([
     getIsPaired(),
     getIsWatchAppInstalled(),
     getReachability(),
+    NativeWatchSession.getInstallationId(),
   ]);
-  return {isPaired, isAppInstalled, isReachable};
+  return {isPaired, isAppInstalled, isReachable, installationId: installationId ?? undefined};
 }
 
 function getSendFailure(event: WatchPayload): SendFailure {
@@ -78,6 +80,10 @@ function subscribe(listener: WatchLinkListener): Unsubscribe {
     watchEvents.on('installed', refreshState),
     watchEvents.on('reachability', refreshState),
     watchEvents.on('session-did-deactivate', handleDeactivation),
+    // The library emits no event if the watch app was reinstalled while this app was suspended.
+    appState.subscribe(status => {
+      if (status === 'active') refreshState();
+    }),
   ];
   refreshState();
 
