@@ -8,10 +8,10 @@ jest.mock('react-native-vision-camera', () => ({
   useObjectOutput: jest.fn(),
 }));
 
-function renderScanner({isTorchOn = false, hasTorch = true} = {}) {
+function renderScanner({isTorchOn = false, hasTorch = true, setZoom = async () => {}} = {}) {
   const callbacks = {onScan: jest.fn(), onReady: jest.fn(), onUnavailable: jest.fn()};
   render(<ScannerView isTorchOn={isTorchOn} {...callbacks} />, {
-    createNodeMock: () => ({controller: {device: {hasTorch}}}),
+    createNodeMock: () => ({controller: {device: {hasTorch}, setZoom}}),
   });
   return {
     ...callbacks,
@@ -38,6 +38,14 @@ test.each([true, false])('reports hasTorch %s when the camera has started', hasT
   cameraProps.onStarted();
 
   expect(onReady).toHaveBeenCalledWith({hasTorch});
+});
+
+test('zooms in when the camera has started', () => {
+  const setZoom = jest.fn().mockResolvedValue(undefined);
+
+  renderScanner({setZoom}).cameraProps.onStarted();
+
+  expect(setZoom.mock.calls).toEqual([[2]]);
 });
 
 test.each([

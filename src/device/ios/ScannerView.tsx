@@ -11,6 +11,8 @@ import type {ScannerViewProps} from '../../services/camera';
 
 // A constant, because a new array would recreate the output and restart the camera.
 const SCANNED_TYPES: ScannedObjectType[] = ['qr'];
+/** Lets a code fill the frame from beyond the minimum focus distance, which is long on Pro models. */
+const INITIAL_ZOOM_FACTOR = 2;
 
 /** Scans with AVFoundation's own detector. */
 export function ScannerView({isTorchOn, onScan, onReady, onUnavailable}: ScannerViewProps) {
@@ -26,6 +28,13 @@ export function ScannerView({isTorchOn, onScan, onReady, onUnavailable}: Scanner
     },
   });
 
+  function handleStarted(): void {
+    const controller = cameraRef.current?.controller;
+    // The `zoom` prop would exclude the pinch gesture. A camera that cannot zoom still scans.
+    controller?.setZoom(INITIAL_ZOOM_FACTOR).catch(() => undefined);
+    onReady({hasTorch: controller?.device.hasTorch ?? false});
+  }
+
   return (
     <Camera
       ref={cameraRef}
@@ -38,7 +47,7 @@ export function ScannerView({isTorchOn, onScan, onReady, onUnavailable}: Scanner
       torchMode={isTorchOn ? 'on' : 'off'}
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
-      onStarted={() => onReady({hasTorch: cameraRef.current?.controller?.device.hasTorch ?? false})}
+      onStarted={handleStarted}
       onError={() => onUnavailable()}
     />
   );
