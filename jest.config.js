@@ -19,5 +19,6 @@ module.exports = {
   testPathIgnorePatterns: ['<rootDir>/test/browser/', '<rootDir>/test/watch-app/'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  setupFiles: ['<rootDir>/test/setUpJest.ts'],
   testTimeout: 120_000,
 };

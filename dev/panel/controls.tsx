@@ -4,9 +4,9 @@ const REFRESH_INTERVAL_MS = 200;
 
 /** Re-renders on an interval, for fakes that have no change events. Returns the time. */
 export function useRefresh(): number {
-  const [timeMs, setTimeMs] = useState(() => Date.now());
+  const [{timeMs}, setReading] = useState(() => ({timeMs: Date.now()}));
   useEffect(() => {
-    const timer = setInterval(() => setTimeMs(Date.now()), REFRESH_INTERVAL_MS);
+    const timer = setInterval(() => setReading({timeMs: Date.now()}), REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
   return timeMs;

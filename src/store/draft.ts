@@ -18,12 +18,7 @@ export type EditDraft = {
   names: AccountNames;
 };
 
-export type ScanDraft = {
-  kind: 'scan';
-  collection: ImportCollection;
-  /** Android locks during the permission dialog; asking again after the unlock would loop. */
-  hasRequestedPermission: boolean;
-};
+export type ScanDraft = {kind: 'scan'; collection: ImportCollection};
 
 export type PhotosDraft = {
   kind: 'photos';

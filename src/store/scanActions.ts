@@ -8,10 +8,10 @@ import {
   addScan,
   EMPTY_COLLECTION,
   getSingleLinkEntry,
+  hasEverySecret,
   type ImportCollection,
 } from '../import/review/importCollection';
 import {isComplete} from '../import/review/batchProgress';
-import type {CameraPermission} from '../services/camera';
 import type {ActionContext} from './actionContext';
 import type {Draft} from './draft';
 
@@ -40,25 +40,9 @@ export function createScanActions({services, drafts, vault}: ActionContext) {
   }
 
   return {
-    openScanner(): void {
-      drafts.setDraft({
-        kind: 'scan',
-        collection: getOpenCollection(),
-        hasRequestedPermission: false,
-      });
-    },
+    openScanner: () => drafts.setDraft({kind: 'scan', collection: getOpenCollection()}),
 
-    /** Reports the permission, and asks for it if it is undetermined, once for each visit. */
-    async resolveCameraPermission(onChange: (permission: CameraPermission) => void): Promise<void> {
-      let permission = await camera.getPermission();
-      const draft = drafts.getDraftOfKind('scan');
-      if (permission === 'undetermined' && draft?.hasRequestedPermission === false) {
-        onChange(permission);
-        drafts.setDraft({...draft, hasRequestedPermission: true});
-        permission = await vault.runPermissionRequest(camera.requestPermission);
-      }
-      onChange(permission === 'granted' ? 'granted' : 'denied');
-    },
+    requestCameraPermission: () => vault.runPermissionRequest(camera.requestPermission),
 
     /** Returns the reason if `text` holds nothing to import, in which case scanning goes on. */
     handleScannedText(text: string): RejectionReason | null {
@@ -83,11 +67,10 @@ export function createScanActions({services, drafts, vault}: ActionContext) {
     /** Also runs while locked: the draft then waits for the unlock. */
     handleIncomingLink(uri: string): void {
       const collection = getOpenCollection();
-      drafts.setDraft(
-        collection.scannedTexts.includes(uri)
-          ? {kind: 'review', collection}
-          : createDraft(collection, uri, parseScannedText(uri)),
-      );
+      const scan = parseScannedText(uri);
+      if (!hasEverySecret(collection, scan)) {
+        drafts.setDraft(createDraft(collection, uri, scan));
+      }
     },
   };
 }

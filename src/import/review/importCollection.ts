@@ -1,3 +1,4 @@
+import {equalBytes} from '@noble/ciphers/utils.js';
 import {createUuid} from '../../accounts/uuid';
 import type {GetRandomBytes} from '../../services/crypto';
 import type {ImportEntry} from '../importEntry';
@@ -37,6 +38,17 @@ export function getSingleLinkEntry({entries, batch}: ScanResult): ImportEntry | 
 
 export function hasValidEntry(collection: ImportCollection): boolean {
   return collection.items.some(({entry}) => entry.status === 'valid');
+}
+
+/** True if `scan` would add nothing new, as when a link is opened twice. */
+export function hasEverySecret(collection: ImportCollection, scan: ScanResult): boolean {
+  return scan.entries.every(
+    scanned =>
+      scanned.status === 'valid' &&
+      collection.items.some(
+        ({entry}) => entry.status === 'valid' && equalBytes(entry.secret, scanned.secret),
+      ),
+  );
 }
 
 export function addEntries(

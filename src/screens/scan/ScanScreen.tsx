@@ -49,8 +49,13 @@ function Scan({draft}: {draft: ScanDraft}) {
   const openBatch = batches.filter(batch => !isComplete(batch)).at(-1);
 
   useEffect(() => {
-    scan.resolveCameraPermission(setCameraState).catch(handleUnavailable);
-  }, [scan, handleUnavailable]);
+    services.camera.getPermission().then(setCameraState, handleUnavailable);
+  }, [services, handleUnavailable]);
+
+  // Only a tap asks: Android locks during the dialog, so asking on mount could loop.
+  const [isAsking, requestPermission] = useBusyAction(() =>
+    scan.requestCameraPermission().then(setCameraState, handleUnavailable),
+  );
 
   return (
     <Screen>
@@ -71,6 +76,9 @@ function Scan({draft}: {draft: ScanDraft}) {
               Point the camera at the QR code
             </Text>
           ))}
+        {cameraState === 'undetermined' && (
+          <Button title="Continue" isBusy={isAsking} onPress={requestPermission} />
+        )}
         {cameraState === 'denied' && (
           <Button title="Open Settings" onPress={services.openSystemSettings} />
         )}

@@ -1,0 +1,56 @@
+import {join} from 'node:path';
+import {startPreviewServer, type PreviewOptions} from './preview';
+import {lockTour, watchTour} from './screenshots/deviceTours';
+import {difficultNamesTour, formTour, listTour, settingsTour} from './screenshots/everydayTours';
+import {cameraTour, fileTour, photosTour} from './screenshots/importTours';
+import {TOUR_TIME_MS} from './screenshots/tour';
+
+const OUTPUT_DIRECTORY = join(__dirname, '../build/screenshots');
+/** Longer than the entrance of a sheet or toast. */
+const ANIMATION_DURATION_MS = 300;
+
+const TOURS = [
+  listTour,
+  difficultNamesTour,
+  formTour,
+  settingsTour,
+  cameraTour,
+  photosTour,
+  fileTour,
+  lockTour,
+  watchTour,
+];
+
+const VARIANTS: Record<string, Omit<PreviewOptions, 'timeMs'>> = {
+  light: {colorScheme: 'light'},
+  dark: {colorScheme: 'dark'},
+  small: {colorScheme: 'light', query: {size: 'small'}},
+  'largest-text': {colorScheme: 'light', query: {textScale: '3.1'}},
+};
+
+/** Captures the variants named in `variantNames`, or all of them. */
+async function captureScreenshots(variantNames: string[]): Promise<void> {
+  const variants = Object.entries(VARIANTS).filter(
+    ([name]) => variantNames.length === 0 || variantNames.includes(name),
+  );
+  const server = await startPreviewServer();
+  try {
+    for (const [variantName, options] of variants) {
+      for (const runTour of TOURS) {
+        const preview = await server.openPreview({...options, timeMs: TOUR_TIME_MS});
+        await runTour(preview, async (name, expectedText) => {
+          await preview.waitForText(expectedText);
+          await preview.page.waitForTimeout(ANIMATION_DURATION_MS);
+          const path = join(OUTPUT_DIRECTORY, variantName, `${name}.png`);
+          await preview.page.locator('#phone').screenshot({path});
+        });
+        await preview.page.close();
+      }
+      console.log(`Captured ${join(OUTPUT_DIRECTORY, variantName)}`);
+    }
+  } finally {
+    await server.close();
+  }
+}
+
+void captureScreenshots(process.argv.slice(2));
