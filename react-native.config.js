@@ -6,5 +6,7 @@ module.exports = {
     'react-native-vision-camera': IOS_ONLY,
     'react-native-nitro-image': IOS_ONLY,
     'react-native-watch-connectivity': IOS_ONLY,
+    // On Android it replaces its Keystore key after any failed lookup, which would destroy the vault.
+    'react-native-keychain': IOS_ONLY,
   },
 };

@@ -3,7 +3,7 @@ export const AUTOLINKED_PACKAGE_ALLOWLIST: Record<string, string> = {
   '@react-native-documents/picker': 'System file picker for import and backup',
   'react-native-gesture-handler': 'Drag to reorder',
   'react-native-image-picker': 'System photo picker',
-  'react-native-keychain': 'Keychain and Keystore access',
+  'react-native-keychain': 'Keychain access on iOS',
   'react-native-nitro-image': 'Required by react-native-vision-camera',
   'react-native-nitro-modules': 'Required by the camera and crypto libraries',
   'react-native-quick-base64': 'Required by react-native-quick-crypto',

@@ -1,5 +1,6 @@
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {XMLParser} from 'fast-xml-parser';
+import reactNativeConfig from '../../react-native.config';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 const KOTLIN_DIRECTORY = `${MAIN_DIRECTORY}/java/org/watch2fa/app`;
@@ -88,6 +89,15 @@ describe('application', () => {
   });
 });
 
+describe('privacy cover', () => {
+  test.each([
+    ['MainActivity.kt', 'PrivacyCover.addWindow(window)'],
+    ['MainApplication.kt', 'reactHost.addReactInstanceEventListener(PrivacyCover)'],
+  ])('%s contains %j', (fileName, call) => {
+    expect(readCode(`${KOTLIN_DIRECTORY}/${fileName}`)).toContain(call);
+  });
+});
+
 describe('resources', () => {
   const xmlPaths = readdirSync(MAIN_DIRECTORY, {recursive: true})
     .filter(path => path.endsWith('.xml'))
@@ -149,6 +159,10 @@ describe('native modules', () => {
     const overriddenMethods = module.match(/(?<=^ {2}override fun )\w+/gm);
 
     expect(overriddenMethods).toEqual(specMethods);
+  });
+
+  test('react-native-keychain is not linked', () => {
+    expect(reactNativeConfig.dependencies['react-native-keychain'].platforms.android).toBeNull();
   });
 
   test('AppPackage registers the scanner view', () => {

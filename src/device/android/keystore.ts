@@ -1,19 +1,22 @@
-import {isPasscodeAuthAvailable} from 'react-native-keychain';
 import type {Keystore} from '../../services/keystore';
+import NativeBiometricPrompt from '../specs/NativeBiometricPromptAndroid';
 import NativeItemFiles from '../specs/NativeItemFilesAndroid';
-import {createVaultKeyStore} from './vaultKeyStore';
+import {createVaultKeyStore, VAULT_KEY_NAME} from './vaultKeyStore';
 
 /**
- * Only the vault key is in Android Keystore, which is slow for large values. The other items are
- * files: snapshots arrive encrypted with that key, and the rest hold no secret.
+ * Each item is a file. Android Keystore, which is slow for large values, encrypts only the vault
+ * key: snapshots arrive encrypted with that key, and the other items hold no secret.
  */
 export function createKeystore(): Keystore {
   return {
     ...createVaultKeyStore(),
 
-    hasDevicePasscode: () => isPasscodeAuthAvailable(),
+    hasDevicePasscode: () => NativeBiometricPrompt.hasScreenLock(),
 
-    listItems: () => NativeItemFiles.listItems(),
+    async listItems() {
+      const names = await NativeItemFiles.listItems();
+      return names.filter(name => name !== VAULT_KEY_NAME);
+    },
 
     async readItem(name) {
       try {

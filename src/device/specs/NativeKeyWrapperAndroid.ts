@@ -1,11 +1,19 @@
 import {TurboModuleRegistry, type TurboModule} from 'react-native';
 
+/**
+ * Encrypts the vault key with a wrapping key that never leaves Android Keystore. `wrapKey` and
+ * `unwrapKey` reject unless the user has just authenticated.
+ */
 export interface Spec extends TurboModule {
+  /** Replaces the wrapping key with a new one, and resolves with `value` encrypted by it. */
+  wrapKey(value: string): Promise<string>;
   /**
-   * Resolves with `false` only if Android Keystore reports the key as absent or permanently
-   * invalidated. Rejects on any other Keystore error.
+   * Resolves with `null` if Android Keystore reports the wrapping key as absent or permanently
+   * invalidated, and rejects on any other error. Never creates or deletes a key.
    */
-  hasValidKey(alias: string): Promise<boolean>;
+  unwrapKey(wrappedValue: string): Promise<string | null>;
+  /** Resolves when the wrapping key does not exist. */
+  deleteWrappingKey(): Promise<void>;
 }
 
-export default TurboModuleRegistry.getEnforcing<Spec>('KeystoreKeysAndroid');
+export default TurboModuleRegistry.getEnforcing<Spec>('KeyWrapperAndroid');

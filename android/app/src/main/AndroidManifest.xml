@@ -3,8 +3,6 @@
 
     <uses-permission android:name="android.permission.CAMERA" />
     <uses-permission android:name="android.permission.USE_BIOMETRIC" />
-    <!-- react-native-keychain declares it for Android 8 and earlier. -->
-    <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
 
     <!-- The CAMERA permission would otherwise make both mandatory. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
