@@ -81,6 +81,8 @@ export default defineConfig(
     languageOptions: {parserOptions: {project: ['tsconfig.json', 'tsconfig.tools.json']}},
     rules: {
       eqeqeq: 'error',
+      // Objects here are built from closures, so their methods never use `this`.
+      '@typescript-eslint/unbound-method': 'off',
       '@typescript-eslint/no-confusing-void-expression': ['error', {ignoreArrowShorthand: true}],
       '@typescript-eslint/restrict-template-expressions': ['error', {allowNumber: true}],
       '@typescript-eslint/no-unused-vars': ['error', {ignoreRestSiblings: true}],
@@ -92,7 +94,8 @@ export default defineConfig(
   },
   {
     files: TEST_FILES,
-    ignores: ['test/fakes/**/!(*.test).*'],
+    // The preview runs the fakes, so they are typed like source.
+    ignores: ['test/fakes/**'],
     extends: [typescript.configs.disableTypeChecked],
     languageOptions: {globals: {...globals.node, ...globals.jest}},
   },

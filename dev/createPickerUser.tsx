@@ -3,6 +3,7 @@ import type {PickerUser} from '../test/fakes/fakePickers';
 import {decodeImage} from './decodeImage';
 import {Picker} from './Picker';
 import {SAMPLE_EXPORTS, SAMPLE_IMAGES, type SampleFile} from './sampleFiles';
+import {waitWhilePaused} from './slowWork';
 
 /** Lets the person at the preview answer the fake pickers, in a dialog inside `container`. */
 export function createPickerUser(container: Element): PickerUser {
@@ -22,7 +23,7 @@ export function createPickerUser(container: Element): PickerUser {
   return {
     async chooseImages() {
       const files = await showPicker('images', SAMPLE_IMAGES);
-      return files.map(file => ({decode: () => decodeImage(file)}));
+      return files.map(file => ({decode: () => waitWhilePaused().then(() => decodeImage(file))}));
     },
 
     async chooseFile() {

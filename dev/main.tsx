@@ -6,6 +6,7 @@ import {CameraPicture} from './CameraPicture';
 import {createPickerUser} from './createPickerUser';
 import {Panel} from './panel/Panel';
 import {getOption} from './previewOptions';
+import {waitWhilePaused} from './slowWork';
 import {createTabStorage} from './tabStorage';
 
 function getElement(owner: Document, id: string): HTMLElement {
@@ -31,6 +32,8 @@ const device = createFakeDevice({
   CameraPicture,
 });
 device.pickers.setUser(createPickerUser(getElement(parent.document, 'picker')));
+const {deriveKey} = device.services;
+device.services.deriveKey = (...args) => waitWhilePaused().then(() => deriveKey(...args));
 
 createRoot(getElement(document, 'root')).render(<App services={device.services} />);
 createRoot(getElement(parent.document, 'panel')).render(<Panel device={device} />);

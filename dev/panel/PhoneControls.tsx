@@ -6,7 +6,8 @@ import {
   storeOption,
   type OptionName,
 } from '../previewOptions';
-import {Select, useRefresh} from './controls';
+import {setSlowWorkRunning} from '../slowWork';
+import {Select, Toggle, useRefresh} from './controls';
 
 function RelaunchingSelect({label, name}: {label: string; name: OptionName}) {
   return (
@@ -46,6 +47,7 @@ export function PhoneControls({device}: {device: FakeDevice}) {
           authenticator.answerPrompt(outcome !== 'cancel');
         }}
       />
+      <Toggle label="Run decoding and key derivation" onChange={setSlowWorkRunning} />
       <p>App state: {appState.getStatus()}</p>
       <div className="buttons">
         <button onClick={() => appState.setStatus('active')}>Active</button>

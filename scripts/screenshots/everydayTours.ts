@@ -75,7 +75,7 @@ export const formTour: Tour = async (preview, capture) => {
   await capture('names-form', 'Confirm account');
 };
 
-export const settingsTour: Tour = async ({press, type, relaunchWith}, capture) => {
+export const settingsTour: Tour = async ({press, type, relaunchWith, toggleControl}, capture) => {
   await relaunchWith('A dozen');
   await press('Settings');
   await capture('settings', 'No backup yet');
@@ -85,8 +85,11 @@ export const settingsTour: Tour = async ({press, type, relaunchWith}, capture) =
   await capture('backup', 'Use at least');
   await type('Password', 'correct horse battery');
   await type('Repeat password', 'correct horse battery');
+  await toggleControl('Run decoding');
   await press('Save backup');
-  await capture('backup-encrypting', /Encrypting|Backup saved/);
+  await capture('backup-encrypting', 'Encrypting');
+  await toggleControl('Run decoding');
+
   await capture('backup-saved', 'Backup saved');
   await press('Done');
   await capture('settings-after-backup', 'Last backup');

@@ -34,8 +34,11 @@ export const photosTour: Tour = async (preview, capture) => {
   await clickControl('Add selected');
   await capture('review-no-codes', 'No codes found');
   await press('Choose other photos');
+  await toggleControl('Run decoding');
   await clickControl('Add all samples');
-  await capture('photos-progress', /Reading image|Review import/);
+  await capture('photos-progress', 'Reading image');
+  await toggleControl('Run decoding');
+
   await capture('review-photos', 'contained no code');
   await press('Import \\d');
   await capture('list-imported', 'Your screenshots');
@@ -44,11 +47,11 @@ export const photosTour: Tour = async (preview, capture) => {
   await capture('add-limit', 'You have 500 accounts');
   await press('Import a file');
   await clickControl('aegis.json');
-  await capture('review-limit', 'Uncheck');
+  await capture('review-limit', 'Can’t be imported');
 };
 
-export const fileTour: Tour = async ({page, press, type, clickControl}, capture) => {
-  await press('Restore a backup');
+export const fileTour: Tour = async ({page, press, type, clickControl, toggleControl}, capture) => {
+  await press('Restore or import');
   await clickControl('aegis.json');
   await press('Import \\d', 'Add account', 'Import a file');
   await clickControl('aegis-encrypted.json');
@@ -57,8 +60,11 @@ export const fileTour: Tour = async ({page, press, type, clickControl}, capture)
     .getByText(/^Imported/)
     .waitFor({state: 'hidden'});
   await type('Password', 'wrong');
+  await toggleControl('Run decoding');
   await press('Unlock file');
-  await capture('file-decrypting', /Unlocking the file|Wrong password/);
+  await capture('file-decrypting', 'Unlocking the file');
+  await toggleControl('Run decoding');
+
   await capture('file-wrong-password', 'Wrong password');
   await type('Password', 'correct horse battery');
   await press('Unlock file');

@@ -4,7 +4,7 @@ import type {Preview} from '../preview';
 export const TOUR_TIME_MS = Date.UTC(2027, 0, 11, 9, 41, 8);
 
 /** Saves a picture of the phone as `name`, once `expectedText` is on its screen. */
-export type Capture = (name: string, expectedText: string | RegExp) => Promise<void>;
+export type Capture = (name: string, expectedText: string) => Promise<void>;
 
 /** A walk through some screens, starting from a fresh install. */
 export type Tour = (preview: Preview, capture: Capture) => Promise<void>;

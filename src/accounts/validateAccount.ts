@@ -5,7 +5,7 @@ import {normalizeName} from './names';
 
 export const MIN_SECRET_BYTE_COUNT = 10;
 export const MAX_SECRET_BYTE_COUNT = 64;
-const DEFAULT_LABEL = 'Account';
+export const DEFAULT_LABEL = 'Account';
 
 /** Unvalidated values. An absent or empty parameter means SHA1, 6 digits or 30 seconds. */
 export type AccountInput = {

@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -6,7 +5,7 @@ import {LockScreen} from '../screens/lock/LockScreen';
 import {PrivacyCover} from '../screens/lock/PrivacyCover';
 import {VaultProblemScreen} from '../screens/lock/VaultProblemScreen';
 import type {Services} from '../services/services';
-import {createStore} from '../store/createStore';
+import {getStore} from '../store/store';
 import {StoreContext, useStoreState} from '../store/hooks';
 import {ThemeProvider, useTheme} from '../ui/theme';
 import {UnlockedApp} from './UnlockedApp';
@@ -33,8 +32,7 @@ function AppWindow() {
 }
 
 export function App({services}: {services: Services}) {
-  const [store] = useState(() => createStore(services));
-  useEffect(() => store.start(), [store]);
+  const store = getStore(services);
   return (
     <StoreContext value={store}>
       <SafeAreaProvider>

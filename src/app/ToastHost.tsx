@@ -53,9 +53,10 @@ function ToastView({toast}: {toast: Toast}) {
 
 export function ToastHost() {
   const toast = useStoreState(state => state.toast);
+  const toastInset = useStoreState(state => state.toastInset);
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.host, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+    <View style={[styles.host, {bottom: insets.bottom + BOTTOM_OFFSET + toastInset}]}>
       {toast && <ToastView toast={toast} />}
     </View>
   );

@@ -3,6 +3,8 @@ const KIB_PER_GIB = 1024 * 1024;
 export const MAX_SCANNED_TEXT_LENGTH = 8 * 1024;
 export const MAX_IMAGE_COUNT = 20;
 export const MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024;
+/** Of a CSV file or URI list. Millions of short lines would block the app for many seconds. */
+export const MAX_LINE_COUNT = 200_000;
 /** Valid and rejected entries of one file. */
 export const MAX_ENTRY_COUNT = 5000;
 /** A URI in a file can hold notes or hundreds of accounts, so it may exceed a QR code. */

@@ -20,7 +20,7 @@ import {twoFasJson} from './formats/twoFas';
 import {isUriList, readUriList} from './formats/uriList';
 import {createEntry} from './importEntry';
 import type {EntryInput, ImportEntry} from './importEntry';
-import {MAX_FILE_BYTE_COUNT} from './limits';
+import {MAX_FILE_BYTE_COUNT, MAX_LINE_COUNT} from './limits';
 
 const JSON_FORMATS = [
   aegisJson,
@@ -62,6 +62,12 @@ function parseJson(text: string): unknown {
   }
 }
 
+function hasTooManyLines(text: string): boolean {
+  return ['\n', '\r'].some(
+    lineBreak => text.split(lineBreak, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT,
+  );
+}
+
 async function readText(text: string, options: DecryptionOptions): Promise<EntryInput[]> {
   const trimmedText = text.trim();
   if (EMPTY_CONTENT.test(trimmedText)) {
@@ -77,6 +83,9 @@ async function readText(text: string, options: DecryptionOptions): Promise<Entry
     throw new ExportFileError(json === undefined ? 'damaged_file' : 'unknown_format');
   }
 
+  if (hasTooManyLines(text)) {
+    throw new ExportFileError('file_too_large');
+  }
   const lines = text.replace(IRREGULAR_LINE_BREAKS, '\n');
   const inputs = readCsv(lines, CSV_FORMATS) ?? (isUriList(lines) ? readUriList(lines) : undefined);
   if (inputs === undefined) {

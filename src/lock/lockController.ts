@@ -1,5 +1,5 @@
 import type {Services} from '../services/services';
-import type {AppStatus, Unsubscribe} from '../services/system';
+import type {AppStatus} from '../services/system';
 
 /** How long a prompt's result may wait for the app to become active again. */
 export const PROMPT_RESULT_TIMEOUT_MS = 5000;
@@ -18,7 +18,7 @@ type OpenPrompt = {
 };
 
 export type LockController = {
-  start: () => Unsubscribe;
+  start: () => void;
   /**
    * Runs `operation`, which shows the authentication prompt, and resolves once the app is active.
    * Resolves with `null` if the app locked meanwhile, which voids the result.
@@ -89,9 +89,8 @@ export function createLockController(
 
   return {
     start() {
-      const unsubscribe = appState.subscribe(handleStatus);
+      appState.subscribe(handleStatus);
       promptIfDue();
-      return unsubscribe;
     },
 
     async runAuthentication(operation, isAuthenticated) {
@@ -101,6 +100,10 @@ export function createLockController(
       try {
         const result = await operation();
         const resultTimeMs = clock.getTimeMs();
+        // Only a successful authentication excuses time that an unlocked app spent in the background.
+        if (!isLocked && prompt.hasSeenBackground && !isAuthenticated(result)) {
+          lock({promptsOnReturn: false});
+        }
         await waitUntilActive();
         if (lockCount !== lockCountAtStart) {
           return null;
@@ -113,10 +116,6 @@ export function createLockController(
         }
         if (isAuthenticated(result)) {
           isLocked = false;
-        } else if (prompt.hasSeenBackground && !isLocked) {
-          // Only a successful authentication excuses the time spent in the background.
-          lock({promptsOnReturn: false});
-          return null;
         }
         return result;
       } finally {

@@ -7,6 +7,8 @@ import {setState, showToast} from './state';
 
 const getIds = (accounts: readonly Account[]) => accounts.map(account => account.id);
 
+export type BackupActions = ReturnType<typeof createBackupActions>;
+
 export function createBackupActions({services, state, drafts, vault}: ActionContext) {
   const {keystore, files, clock} = services;
 
@@ -36,6 +38,15 @@ export function createBackupActions({services, state, drafts, vault}: ActionCont
     async dismissBackupReminder(): Promise<void> {
       if (state.backupState !== null) {
         await storeBackupState({...state.backupState, dismissedAccountIds: getIds(state.accounts)});
+      }
+    },
+
+    /** An account from an encrypted file is already in a backup, so it needs no reminder. */
+    async recordRestoredAccounts(restoredIds: readonly string[]): Promise<void> {
+      if (state.backupState !== null && state.vaultStatus === 'open' && restoredIds.length > 0) {
+        const coveredIds = new Set([...state.backupState.savedAccountIds, ...restoredIds]);
+        const savedAccountIds = getIds(state.accounts).filter(id => coveredIds.has(id));
+        await storeBackupState({...state.backupState, savedAccountIds});
       }
     },
 

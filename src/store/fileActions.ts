@@ -13,8 +13,13 @@ export function createFileActions({services, drafts}: ActionContext) {
     try {
       const entries = await parseExportFile(file.bytes, {password, deriveKey});
       const collection = addEntries(EMPTY_COLLECTION, entries, getRandomBytes);
-      const plaintextSource = password === undefined ? 'file' : null;
-      return {kind: 'review', collection: {...collection, plaintextSource}};
+      return {
+        kind: 'review',
+        collection:
+          password === undefined
+            ? {...collection, plaintextSource: 'file'}
+            : {...collection, backedUpItemIds: collection.items.map(item => item.id)},
+      };
     } catch (error) {
       if (!(error instanceof ExportFileError)) {
         return {kind: 'file', step: 'failed', error: 'unreadable'};

@@ -1,6 +1,6 @@
 import {createContext, use, useCallback, useSyncExternalStore} from 'react';
 import {subscribe} from 'valtio/vanilla';
-import type {Store} from './createStore';
+import type {Store} from './store';
 import type {State} from './state';
 
 export const StoreContext = createContext<Store | null>(null);

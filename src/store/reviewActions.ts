@@ -2,11 +2,12 @@ import type {NewAccount} from '../accounts/appendAccounts';
 import {setSelection} from '../import/review/importCollection';
 import {formatCount} from '../ui/formatCount';
 import type {ActionContext} from './actionContext';
+import type {BackupActions} from './backupActions';
 import type {ReviewDraft, ScanDraft} from './draft';
 import {saveNewAccounts, type SaveResult} from './saveNewAccounts';
 import {setState} from './state';
 
-export function createReviewActions(context: ActionContext) {
+export function createReviewActions(context: ActionContext, backup: BackupActions) {
   const {state, drafts} = context;
 
   return {
@@ -27,6 +28,7 @@ export function createReviewActions(context: ActionContext) {
       const result = await saveNewAccounts(context, draft, accounts, message);
       if (result === 'saved') {
         setState(state, {plaintextSource: draft.collection.plaintextSource});
+        await backup.recordRestoredAccounts(draft.collection.backedUpItemIds);
       }
       return result;
     },

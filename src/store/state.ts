@@ -27,6 +27,8 @@ export type State = {
   /** Where the last import's secrets still lie unencrypted, until the user dismisses the note. */
   plaintextSource: PlaintextSource | null;
   toast: Toast | null;
+  /** The height of the list's reminder, which a toast must not cover. */
+  toastInset: number;
   watchStatus: WatchStatus;
   /** `null` until it is read after an unlock. */
   backupState: BackupState | null;
@@ -54,6 +56,7 @@ export function createState(isAppActive: boolean): State {
     addedAccountId: null,
     plaintextSource: null,
     toast: null,
+    toastInset: 0,
     watchStatus: ref({kind: 'not_paired'}),
     backupState: null,
   });

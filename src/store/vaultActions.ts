@@ -85,12 +85,9 @@ export function createVaultActions(services: Services, state: State, drafts: Dra
   }
 
   return {
-    start() {
-      const unsubscribers = [watchSync.start(), lockController.start()];
-      return () => {
-        unsubscribers.forEach(unsubscribe => unsubscribe());
-        lock();
-      };
+    start(): void {
+      watchSync.start();
+      lockController.start();
     },
 
     unlock,

@@ -6,7 +6,7 @@ export const LIGHT_COLORS = {
   /** The selected segment, on `field`. */
   raised: '#FFFFFF',
   /** A `surface` while it is pressed. */
-  pressed: '#EBF0EE',
+  pressed: '#EEF2F1',
   text: '#101917',
   secondaryText: '#5A6865',
   accent: '#0B7A6B',

@@ -165,7 +165,7 @@ test('the empty list leads to a restore', async () => {
   const chooseFile = jest.fn(async () => null);
   pickers.setUser({chooseFile});
 
-  await press('Restore a backup or import a file');
+  await press('Restore or import a file');
 
   expect(chooseFile).toHaveBeenCalledTimes(1);
 });

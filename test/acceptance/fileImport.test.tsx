@@ -67,6 +67,16 @@ describe.each(PLATFORMS)('a file on %s', platform => {
   });
 });
 
+test('accounts from an encrypted file need no backup reminder', async () => {
+  await importFile(readFixture('2fas-encrypted.2fas'));
+  await enterPassword(FIXTURE_PASSWORD);
+
+  await press('Import 2');
+
+  expect(getRowLabels()).toHaveLength(2);
+  expect(screen.queryByText(/in no backup/)).toBeNull();
+});
+
 test('a wrong password can be corrected in place', async () => {
   await importFile(readFixture('2fas-encrypted.2fas'));
   await enterPassword('wrong');
@@ -95,6 +105,7 @@ test.each([
   ['This file is damaged', () => readFixture('aegis.json').slice(0, -40)],
   ['No accounts in this file', () => encodeText('{"encrypted": false, "items": []}')],
   ['This file is too large', () => new Uint8Array(20 * 1024 * 1024 + 1)],
+  ['This file is too large', () => encodeText('Title,OTPAuth\r' + ',\r'.repeat(200_000))],
   ['Too many entries', () => encodeText('otpauth://totp/a?secret=GEZDGNBVGY3TQOJQ\n'.repeat(5001))],
 ])('a file is refused with "%s"', async (title, createBytes) => {
   await importFile(createBytes());

@@ -185,6 +185,18 @@ describe('a commit that is running when the app locks', () => {
   });
 });
 
+test('a form survives the recreation of the Android activity', async () => {
+  const device = await launchApp({platform: 'android'});
+  await fillManualEntry({secret: 'GEZD'});
+  await perform(device.appState.leaveApp);
+
+  screen.unmount();
+  await renderApp(device);
+  await perform(() => device.appState.setStatus('active'));
+
+  expect(getFieldValue('Secret')).toBe('GEZD');
+});
+
 describe('inactive on iOS', () => {
   test('locks an unlocked app', async () => {
     const {appState, authenticator} = await launchApp({accounts});
@@ -249,6 +261,15 @@ describe("Android's credential screen before a backup", () => {
 
     expect(screen.getByLabelText('Repeat password')).toBeOnTheScreen();
     expect(authenticator.getPromptCount()).toBe(2);
+  });
+
+  test('drops the accounts at once when the user leaves it', async () => {
+    const {appState, authenticator} = await openCredentialScreen();
+    await perform(appState.leaveApp);
+
+    await perform(() => authenticator.answerPrompt(false));
+
+    expect(queryRenderedCodes()).toEqual([]);
   });
 
   test('locks the app when it is cancelled', async () => {

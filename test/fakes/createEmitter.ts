@@ -4,7 +4,7 @@ export function createEmitter<Event = void>() {
   const listeners = new Set<(event: Event) => void>();
   return {
     emit: (event: Event) => [...listeners].forEach(listener => listener(event)),
-    subscribe(this: void, listener: (event: Event) => void): Unsubscribe {
+    subscribe(listener: (event: Event) => void): Unsubscribe {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

@@ -19,7 +19,7 @@ export function createFakeAuthenticator(
   }
 
   return {
-    authenticate(this: void): Promise<boolean> {
+    authenticate(): Promise<boolean> {
       promptCount += 1;
       const dialog = outcome === 'biometry' ? 'biometric_prompt' : 'credential_screen';
       return appState.showDialog(dialog, waitForAnswer);

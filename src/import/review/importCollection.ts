@@ -20,6 +20,8 @@ export type ImportCollection = {
   batches: readonly BatchProgress[];
   imageCounts: ImageCounts;
   plaintextSource: PlaintextSource | null;
+  /** The items from an encrypted file, which is a backup of them. */
+  backedUpItemIds: readonly string[];
 };
 
 export const EMPTY_COLLECTION: ImportCollection = {
@@ -29,6 +31,7 @@ export const EMPTY_COLLECTION: ImportCollection = {
   batches: [],
   imageCounts: {total: 0, withoutCode: 0, unreadable: 0},
   plaintextSource: null,
+  backedUpItemIds: [],
 };
 
 /** Returns the entry of a scan that is not a Google Authenticator export. */

@@ -49,7 +49,7 @@ export function EmptyList({onAdd}: {onAdd: () => void}) {
       </ScreenBody>
       <ScreenFooter>
         <Button title="Add account" icon={Plus} onPress={onAdd} />
-        <Button title="Restore a backup or import a file" variant="plain" onPress={importFile} />
+        <Button title="Restore or import a file" variant="plain" onPress={importFile} />
       </ScreenFooter>
     </>
   );

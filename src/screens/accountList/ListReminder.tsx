@@ -1,7 +1,7 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {countUnsavedAccounts, isReminderDue} from '../../backup/backupState';
 import {useStore, useStoreState} from '../../store/hooks';
@@ -14,8 +14,7 @@ import {PRESSED_OPACITY, SCREEN_MARGIN, useTheme} from '../../ui/theme';
 import {useBusyAction} from '../../ui/useBusyAction';
 
 const PLAINTEXT_MESSAGES = {
-  images:
-    'Your screenshots still hold these secrets. Delete them, and empty Recently Deleted or Trash.',
+  images: 'Your screenshots still hold these secrets. Delete them from your photos.',
   file: 'The file you imported isn’t encrypted and still holds these secrets. Delete it.',
 };
 
@@ -23,8 +22,13 @@ type ReminderProps = {icon: IconSource; message: string; action?: Action; onDism
 
 function Reminder({icon, message, action, onDismiss}: ReminderProps) {
   const {isLargeText} = useTheme();
+  const {setToastInset} = useStore();
+  useEffect(() => () => setToastInset(0), [setToastInset]);
   return (
-    <View style={styles.reminder}>
+    <View
+      style={styles.reminder}
+      onLayout={event => setToastInset(event.nativeEvent.layout.height)}
+    >
       {!isLargeText && <Icon source={icon} color="warning" size={18} />}
       <ScrollView bounces={false} style={styles.content}>
         <Pressable

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import type {ImportCollection} from '../../import/review/importCollection';
 import {useStore} from '../../store/hooks';
-import {formatCount} from '../../ui/formatCount';
 import {Notice} from '../../ui/Notice';
 import {useBusyAction} from '../../ui/useBusyAction';
 import {describeCompleteExport, describeImageCounts, describeMissingCodes} from './reviewMessages';
@@ -43,7 +42,7 @@ export function ReviewNotices({collection, rejectionCount}: Props) {
       {hasHiddenRejections && (
         <Notice
           tone="warning"
-          message={`${rejectionCount} of ${formatCount(collection.items.length, 'account')} can’t be imported. The end of the list says which, and why.`}
+          message={`${rejectionCount} of ${collection.items.length} can’t be imported. The end of the list says which, and why.`}
         />
       )}
     </View>

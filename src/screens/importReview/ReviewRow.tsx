@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import {memo, type ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {DEFAULT_LABEL} from '../../accounts/validateAccount';
 import type {Candidate, Conflict, Rejection} from '../../import/review/reviewItems';
 import {useStore} from '../../store/hooks';
 import {AccountIdentity} from '../../ui/AccountIdentity';
@@ -61,10 +62,16 @@ export const CandidateRow = memo(function CandidateRow(props: CandidateProps) {
 
 export function RejectionRow({rejection, ...position}: Position & {rejection: Rejection}) {
   const styles = useStyles();
+  const isUnnamed = rejection.issuer === '' && rejection.label === DEFAULT_LABEL;
   return (
     <CardSlice {...position}>
       <View accessible style={styles.row}>
-        <AccountIdentity issuer={rejection.issuer} label={rejection.label} showsFullNames isMuted>
+        <AccountIdentity
+          issuer={rejection.issuer}
+          label={isUnnamed ? 'Unnamed' : rejection.label}
+          showsFullNames
+          isMuted
+        >
           <Text variant="footnote">{REJECTION_MESSAGES[rejection.reason]}</Text>
         </AccountIdentity>
         <Icon source={Ban} color="secondaryText" size={24} strokeWidth={1.6} />

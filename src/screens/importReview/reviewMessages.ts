@@ -6,6 +6,7 @@ import {
 } from '../../import/review/batchProgress';
 import type {ImageCounts} from '../../import/review/importCollection';
 import {formatCount} from '../../ui/formatCount';
+import {ACCOUNT_LIMIT_MESSAGE} from '../shared/messages';
 
 /** Returns "2", "2 and 5" or "2, 5 and 7". */
 function formatNumbers(numbers: number[]): string {
@@ -41,6 +42,9 @@ export function describeCompleteExport(batches: readonly BatchProgress[]): strin
 }
 
 export function describeLimit(storedCount: number, selectedCount: number): string | null {
+  if (storedCount >= MAX_ACCOUNT_COUNT) {
+    return ACCOUNT_LIMIT_MESSAGE;
+  }
   const excessCount = storedCount + selectedCount - MAX_ACCOUNT_COUNT;
   return excessCount > 0
     ? `The app holds up to ${MAX_ACCOUNT_COUNT} accounts, and there is room for ${MAX_ACCOUNT_COUNT - storedCount} more. Uncheck ${excessCount} to import the rest.`

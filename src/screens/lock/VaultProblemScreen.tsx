@@ -8,7 +8,18 @@ import {Sheet} from '../../ui/Sheet';
 import {StatusView} from '../../ui/StatusView';
 import {describeVaultProblem, type VaultProblem} from './vaultProblems';
 
-type ResetPurpose = 'restore' | 'start_empty';
+const RESET_TEXTS = {
+  restore: {
+    action: 'Delete and restore',
+    message: 'They are removed from this phone for good, then you choose your backup file.',
+  },
+  startEmpty: {
+    action: 'Delete',
+    message: 'They are removed from this phone for good, and you start with an empty list.',
+  },
+};
+
+type ResetPurpose = keyof typeof RESET_TEXTS;
 
 /** Explains why the vault did not open, and offers what may resolve it. */
 export function VaultProblemScreen({problem}: {problem: VaultProblem}) {
@@ -49,7 +60,7 @@ export function VaultProblemScreen({problem}: {problem: VaultProblem}) {
           <Button
             title="Delete these accounts"
             variant="plainDestructive"
-            onPress={() => setResetPurpose('start_empty')}
+            onPress={() => setResetPurpose('startEmpty')}
           />
         )}
       </ScreenFooter>
@@ -57,9 +68,9 @@ export function VaultProblemScreen({problem}: {problem: VaultProblem}) {
         <Sheet onClose={closeSheet}>
           <Confirmation
             title="Delete the unreadable accounts?"
-            message={`${resetPurpose === 'restore' ? 'They are removed from this phone, then you choose your backup file.' : 'They are removed from this phone, and you start with an empty list.'} This can’t be undone${services.watchLink ? ', but your watch keeps its copy until you replace it' : ''}.`}
+            message={`${RESET_TEXTS[resetPurpose].message}${services.watchLink ? ' Your watch keeps its copy.' : ''}`}
             confirm={{
-              title: resetPurpose === 'restore' ? 'Delete and restore' : 'Delete',
+              title: RESET_TEXTS[resetPurpose].action,
               onPress: resetVault,
             }}
             cancel={{title: 'Cancel', onPress: closeSheet}}

@@ -11,8 +11,12 @@ import {describeRejectedScan} from './scanMessages';
 
 /** How long a message stays after its code has left the frame. */
 const MESSAGE_DURATION_MS = 4000;
+/** The frame spans 0 to 100 in a view box with a margin. The shade extends past every edge. */
+const VIEW_BOX = '-18 -18 136 136';
 const FRAME_CORNERS =
-  'M2 22V12A10 10 0 0 1 12 2h10M78 2h10a10 10 0 0 1 10 10v10M98 78v10a10 10 0 0 1-10 10H78M22 98H12A10 10 0 0 1 2 88V78';
+  'M0 22V10A10 10 0 0 1 10 0h12M78 0h12a10 10 0 0 1 10 10v12M100 78v12a10 10 0 0 1-10 10H78M22 100H10A10 10 0 0 1 0 90V78';
+const SHADE =
+  'M-200-200h500v500h-500zM10 0h80a10 10 0 0 1 10 10v80a10 10 0 0 1-10 10H10A10 10 0 0 1 0 90V10A10 10 0 0 1 10 0z';
 
 /** The camera's picture with a frame, the torch button, and a note on a code that is no account. */
 export function Viewfinder({onUnavailable}: {onUnavailable: () => void}) {
@@ -49,14 +53,8 @@ export function Viewfinder({onUnavailable}: {onUnavailable: () => void}) {
         onUnavailable={onUnavailable}
       />
       <View style={styles.frame}>
-        <Svg width="100%" height="100%" viewBox="0 0 100 100">
-          <Path
-            d={FRAME_CORNERS}
-            fill="none"
-            stroke="#00000040"
-            strokeWidth={2.8}
-            strokeLinecap="round"
-          />
+        <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+          <Path d={SHADE} fill="#000000" fillOpacity={0.5} fillRule="evenodd" />
           <Path
             d={FRAME_CORNERS}
             fill="none"
@@ -95,7 +93,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: '#000000',
   },
-  frame: {position: 'absolute', inset: 44, pointerEvents: 'none'},
+  frame: {position: 'absolute', inset: 0, pointerEvents: 'none'},
   torch: {position: 'absolute', right: 14, bottom: 14},
   message: {position: 'absolute', top: 12, left: 12, right: 12},
 });

@@ -4,7 +4,7 @@ import type {RejectionReason} from '../../import/importEntry';
 
 export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   hotp: 'Counter-based codes not supported',
-  unsupported_type: 'This kind of code, such as Steam’s, isn’t supported',
+  unsupported_type: 'Steam and other special codes not supported',
   unsupported_algorithm: 'Only SHA1, SHA256 and SHA512 are supported',
   unsupported_digits: 'Only 6- and 8-digit codes are supported',
   unsupported_period: 'Only 30- and 60-second codes are supported',
