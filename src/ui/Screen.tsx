@@ -3,7 +3,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from './Text';
 import {TextButton, type Action} from './TextButton';
-import {createStylesHook, SCREEN_MARGIN} from './theme';
+import {createStylesHook, SCREEN_MARGIN, useTheme} from './theme';
+import {getTextStyle} from './typography';
 
 /** Fills the window and keeps its children clear of the status bar and the home indicator. */
 export function Screen({children}: {children: ReactNode}) {
@@ -17,15 +18,18 @@ type HeaderProps = {title: string; leftAction: Action; rightAction?: Action};
 
 export function ScreenHeader({title, leftAction, rightAction}: HeaderProps) {
   const styles = useStyles();
+  // Equal sides centre the title. Each is at least as wide as the longest action.
+  const {fontSize} = getTextStyle('barButton', useTheme().fontScale);
+  const side = {flexGrow: 1, flexBasis: 0, minWidth: fontSize * (rightAction ? 4.5 : 3.5)};
   return (
     <View style={styles.header}>
-      <View style={styles.headerLeft}>
+      <View style={[side, styles.headerLeft]}>
         <TextButton variant="barButton" {...leftAction} />
       </View>
       <Text role="heading" variant="barTitle" align="center" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
-      <View style={styles.headerRight}>
+      <View style={[side, styles.headerRight]}>
         {rightAction && <TextButton variant="barButton" {...rightAction} />}
       </View>
     </View>
@@ -50,9 +54,8 @@ export function ScreenFooter({children}: {children: ReactNode}) {
   return <View style={useStyles().footer}>{children}</View>;
 }
 
-const useStyles = createStylesHook(({colors, fontScale}) => {
-  const headerSide = {flexGrow: 1, flexBasis: 0, minWidth: 76 * Math.min(fontScale, 1.3)};
-  return StyleSheet.create({
+const useStyles = createStylesHook(({colors}) =>
+  StyleSheet.create({
     screen: {flex: 1, backgroundColor: colors.background},
     header: {
       minHeight: 52,
@@ -60,10 +63,10 @@ const useStyles = createStylesHook(({colors, fontScale}) => {
       flexDirection: 'row',
       alignItems: 'center',
     },
-    headerLeft: {...headerSide, alignItems: 'flex-start'},
-    headerRight: {...headerSide, alignItems: 'flex-end'},
+    headerLeft: {alignItems: 'flex-start'},
+    headerRight: {alignItems: 'flex-end'},
     title: {flexShrink: 1},
     body: {flexGrow: 1, padding: SCREEN_MARGIN, paddingTop: 6, gap: 16},
     footer: {paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, paddingBottom: 10, gap: 8},
-  });
-});
+  }),
+);

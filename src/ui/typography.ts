@@ -14,6 +14,7 @@ const VARIANTS = {
   /** In bars, whose width is fixed. */
   barTitle: {size: 17, weight: '600', maxScale: 1.3},
   barButton: {size: 17, weight: '400', maxScale: 1.3},
+  barNote: {size: 13, weight: '500', maxScale: 1.3},
   badge: {size: 13, weight: '600', maxScale: 1.3},
 } as const;
 

@@ -48,7 +48,7 @@ export function SecretField({draft, failure, onSubmit, ref}: Props) {
     <TextField
       ref={ref}
       label="Secret"
-      placeholder="Setup key or otpauth:// link"
+      placeholder="Setup key or link"
       value={isMasked ? MASK : draft.form.secret}
       editable={!isMasked}
       error={linkError ?? (failure && MESSAGES[failure])}

@@ -2,7 +2,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import {useEffect, useMemo} from 'react';
-import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {countUnsavedAccounts, isReminderDue} from '../../backup/backupState';
 import {useStore, useStoreState} from '../../store/hooks';
 import {formatCount} from '../../ui/formatCount';
@@ -10,7 +10,7 @@ import {Icon, type IconSource} from '../../ui/Icon';
 import {IconButton} from '../../ui/IconButton';
 import {Text} from '../../ui/Text';
 import type {Action} from '../../ui/TextButton';
-import {PRESSED_OPACITY, SCREEN_MARGIN, useTheme} from '../../ui/theme';
+import {MIN_TOUCH_SIZE, PRESSED_OPACITY, SCREEN_MARGIN, useTheme} from '../../ui/theme';
 import {useBusyAction} from '../../ui/useBusyAction';
 
 const PLAINTEXT_MESSAGES = {
@@ -30,22 +30,20 @@ function Reminder({icon, message, action, onDismiss}: ReminderProps) {
       onLayout={event => setToastInset(event.nativeEvent.layout.height)}
     >
       {!isLargeText && <Icon source={icon} color="warning" size={18} />}
-      <ScrollView bounces={false} style={styles.content}>
-        <Pressable
-          role={action && 'button'}
-          onPress={action && (() => action.onPress())}
-          style={({pressed}) => [styles.target, pressed && action && styles.pressed]}
-        >
-          <Text variant="footnote" color="secondaryText">
-            {message}
-            {action && (
-              <Text variant="footnote" color="accent" style={styles.actionTitle}>
-                {` ${action.title}`}
-              </Text>
-            )}
-          </Text>
-        </Pressable>
-      </ScrollView>
+      <Pressable
+        role={action && 'button'}
+        onPress={action && (() => action.onPress())}
+        style={({pressed}) => [styles.target, pressed && action && styles.pressed]}
+      >
+        <Text variant="barNote" color="secondaryText">
+          {message}
+          {action && (
+            <Text variant="barNote" color="accent" style={styles.actionTitle}>
+              {` ${action.title}`}
+            </Text>
+          )}
+        </Text>
+      </Pressable>
       <IconButton variant="plain" icon={X} label="Dismiss reminder" onPress={onDismiss} />
     </View>
   );
@@ -97,8 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
-  content: {maxHeight: 110},
-  target: {minHeight: 44, justifyContent: 'center'},
+  target: {flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
   pressed: {opacity: PRESSED_OPACITY},
   actionTitle: {fontWeight: '600'},
 });

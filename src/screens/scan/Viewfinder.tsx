@@ -4,6 +4,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useStore} from '../../store/hooks';
+import {DARK_COLORS} from '../../ui/colors';
 import {IconButton} from '../../ui/IconButton';
 import {Notice} from '../../ui/Notice';
 import {SCREEN_MARGIN} from '../../ui/theme';
@@ -58,7 +59,7 @@ export function Viewfinder({onUnavailable}: {onUnavailable: () => void}) {
           <Path
             d={FRAME_CORNERS}
             fill="none"
-            stroke="#FFFFFF"
+            stroke={DARK_COLORS.accent}
             strokeWidth={1.8}
             strokeLinecap="round"
           />

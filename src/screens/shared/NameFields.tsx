@@ -20,7 +20,7 @@ export function NameFields({names, errors, onChange, returnKeyType, onSubmit}: P
     <>
       <TextField
         label="Issuer"
-        placeholder="The site or service"
+        placeholder="Site or service"
         value={names.issuer}
         error={errors.issuer && NAME_MESSAGES[errors.issuer]}
         onChangeText={issuer => onChange({issuer})}
@@ -33,7 +33,7 @@ export function NameFields({names, errors, onChange, returnKeyType, onSubmit}: P
       <TextField
         ref={labelRef}
         label="Label"
-        placeholder="Your email or username"
+        placeholder="Email or username"
         value={names.label}
         error={errors.label && NAME_MESSAGES[errors.label]}
         onChangeText={label => onChange({label})}
