@@ -23,7 +23,8 @@ function AppWindow() {
   return (
     <GestureHandlerRootView style={[styles.fill, {backgroundColor: colors.background}]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <View aria-hidden={!isAppActive} style={styles.fill}>
+      {/* Never flattened: a change of aria-hidden would otherwise reparent the native stack. */}
+      <View collapsable={false} aria-hidden={!isAppActive} style={styles.fill}>
         <VaultGate />
       </View>
       {!isAppActive && <PrivacyCover />}

@@ -10,7 +10,7 @@ const DRAFT_ROUTE_NAMES: string[] = Object.values(DRAFT_ROUTES);
 type Route = {name: string};
 
 /** Returns `routes` with the screen of `draft`, and of no other draft, on top. */
-function withDraftRoute(routes: readonly Route[], draft: Draft | null): Route[] {
+function replaceDraftRoute(routes: readonly Route[], draft: Draft | null): Route[] {
   const baseRoutes = routes.filter(route => !DRAFT_ROUTE_NAMES.includes(route.name));
   return draft === null ? baseRoutes : [...baseRoutes, {name: DRAFT_ROUTES[draft.kind]}];
 }
@@ -23,12 +23,12 @@ export function useDraftNavigation() {
   const {state, discardDraft} = useStore();
   const ref = useNavigationContainerRef<RouteParams>();
   const [initialState] = useState(() => ({
-    routes: withDraftRoute([{name: 'AccountList'}], state.draft),
+    routes: replaceDraftRoute([{name: 'AccountList'}], state.draft),
   }));
 
   const showDraft = useCallback(() => {
     const routes = ref.getRootState()?.routes ?? [];
-    const nextRoutes = withDraftRoute(routes, state.draft);
+    const nextRoutes = replaceDraftRoute(routes, state.draft);
     if (ref.isReady() && nextRoutes.at(-1)?.name !== routes.at(-1)?.name) {
       ref.reset({index: nextRoutes.length - 1, routes: nextRoutes});
     }

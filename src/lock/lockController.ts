@@ -2,26 +2,32 @@ import type {Services} from '../services/services';
 import type {AppStatus} from '../services/system';
 
 /** How long a prompt's result may wait for the app to become active again. */
-export const PROMPT_RESULT_TIMEOUT_MS = 5000;
+const PROMPT_RESULT_TIMEOUT_MS = 5000;
 
-type LockListener = {
+type LockDelegate = {
+  isUnlocked: () => boolean;
   /** The secrets must be dropped now. Also called when they already are. */
   onLock: () => void;
   /** The unlock prompt should open by itself. Called once per lock, while active. */
-  onUnlockDue: () => void;
+  onPromptDue: () => void;
 };
 
+/** A system prompt that the app opened, from its start until the app is active again. */
 type OpenPrompt = {
-  /** True for Android authentication, whose credential screen reports `background`. */
+  /** True while an Android authentication runs: its credential screen reports `background`. */
   allowsBackground: boolean;
   hasSeenBackground: boolean;
+  /** Ends the wait for `active`. */
+  stopWaiting?: () => void;
 };
 
 export type LockController = {
   start: () => void;
+  /** Increases with each lock, which invalidates work that began before it. */
+  getLockCount: () => number;
   /**
    * Runs `operation`, which shows the authentication prompt, and resolves once the app is active.
-   * Resolves with `null` if the app locked meanwhile, which voids the result.
+   * Resolves with `null` if the app is not active at the start, or locks before the end.
    */
   runAuthentication: <Result>(
     operation: () => Promise<Result>,
@@ -34,33 +40,34 @@ export type LockController = {
 /** Decides from app state events when to lock and when to prompt. It holds no secret. */
 export function createLockController(
   {appState, clock, platform}: Pick<Services, 'appState' | 'clock' | 'platform'>,
-  {onLock, onUnlockDue}: LockListener,
+  {isUnlocked, onLock, onPromptDue}: LockDelegate,
 ): LockController {
   const openPrompts = new Set<OpenPrompt>();
   let lockCount = 0;
-  let isUnlockDue = true;
-  let isLocked = true;
+  let isPromptDue = true;
+
+  const isActive = () => appState.getStatus() === 'active';
 
   function lock(options: {promptsOnReturn: boolean}): void {
     lockCount += 1;
-    isLocked = true;
-    isUnlockDue ||= options.promptsOnReturn;
-    // A prompt from before this lock must not excuse later events.
+    isPromptDue ||= options.promptsOnReturn;
+    // A prompt from before this lock must not exempt later events.
+    openPrompts.forEach(prompt => prompt.stopWaiting?.());
     openPrompts.clear();
     onLock();
   }
 
   function promptIfDue(): void {
-    if (isUnlockDue && appState.getStatus() === 'active') {
-      isUnlockDue = false;
-      onUnlockDue();
+    if (isPromptDue && isActive()) {
+      isPromptDue = false;
+      onPromptDue();
     }
   }
 
   function handleStatus(status: AppStatus): void {
-    if (status === 'inactive' && openPrompts.size === 0) {
-      // After a cancel, only the button or a return from the background prompts again.
-      lock({promptsOnReturn: !isLocked});
+    if (status === 'active') {
+      openPrompts.forEach(prompt => prompt.stopWaiting?.());
+      promptIfDue();
     } else if (status === 'background') {
       const prompt = [...openPrompts].find(({allowsBackground}) => allowsBackground);
       if (prompt) {
@@ -68,23 +75,17 @@ export function createLockController(
       } else {
         lock({promptsOnReturn: true});
       }
+    } else if (openPrompts.size === 0) {
+      // After a cancel, only the button or a return from the background prompts again.
+      lock({promptsOnReturn: isUnlocked()});
     }
-    promptIfDue();
   }
 
-  function waitUntilActive(): Promise<void> {
-    return new Promise(resolve => {
-      if (appState.getStatus() === 'active') {
-        resolve();
-        return;
-      }
-      const unsubscribe = appState.subscribe(status => {
-        if (status === 'active') {
-          unsubscribe();
-          resolve();
-        }
-      });
-    });
+  /** A prompt's result precedes `active`. Also resolves when a lock closes `prompt`. */
+  async function waitUntilActive(prompt: OpenPrompt): Promise<void> {
+    if (!isActive() && openPrompts.has(prompt)) {
+      await new Promise<void>(resolve => (prompt.stopWaiting = resolve));
+    }
   }
 
   return {
@@ -93,31 +94,31 @@ export function createLockController(
       promptIfDue();
     },
 
+    getLockCount: () => lockCount,
+
     async runAuthentication(operation, isAuthenticated) {
+      if (!isActive()) {
+        return null;
+      }
       const prompt = {allowsBackground: platform === 'android', hasSeenBackground: false};
-      const lockCountAtStart = lockCount;
       openPrompts.add(prompt);
       try {
         const result = await operation();
         const resultTimeMs = clock.getTimeMs();
-        // Only a successful authentication excuses time that an unlocked app spent in the background.
-        if (!isLocked && prompt.hasSeenBackground && !isAuthenticated(result)) {
+        prompt.allowsBackground = false;
+        // Only a successful authentication exempts an unlocked app's time in the background.
+        if (prompt.hasSeenBackground && isUnlocked() && !isAuthenticated(result)) {
           lock({promptsOnReturn: false});
         }
-        await waitUntilActive();
-        if (lockCount !== lockCountAtStart) {
-          return null;
-        }
+
+        await waitUntilActive(prompt);
         // The user left the app as the prompt closed; whoever returns must authenticate again.
-        if (Math.abs(clock.getTimeMs() - resultTimeMs) > PROMPT_RESULT_TIMEOUT_MS) {
+        const isExpired = Math.abs(clock.getTimeMs() - resultTimeMs) > PROMPT_RESULT_TIMEOUT_MS;
+        if (isExpired && openPrompts.has(prompt)) {
           lock({promptsOnReturn: true});
           promptIfDue();
-          return null;
         }
-        if (isAuthenticated(result)) {
-          isLocked = false;
-        }
-        return result;
+        return openPrompts.has(prompt) ? result : null;
       } finally {
         openPrompts.delete(prompt);
       }
@@ -128,7 +129,7 @@ export function createLockController(
       openPrompts.add(prompt);
       try {
         const result = await operation();
-        await waitUntilActive();
+        await waitUntilActive(prompt);
         return result;
       } finally {
         openPrompts.delete(prompt);

@@ -68,10 +68,13 @@ export function createBackupActions({services, state, drafts, vault}: ActionCont
     },
 
     async saveBackup(draft: BackupDraft): Promise<void> {
-      const {accounts} = state;
       const encrypting: BackupDraft = {...draft, step: 'encrypting'};
       drafts.setDraft(encrypting);
-      const bytes = await createBackupFile(accounts, draft.password, services).catch(() => null);
+      // Only the ids are kept: this function outlives the lock behind Android's save dialog.
+      const accountIds = getIds(state.accounts);
+      const bytes = await createBackupFile(state.accounts, draft.password, services).catch(
+        () => null,
+      );
       if (bytes === null || state.vaultStatus !== 'open') {
         // The save dialog never opens over the lock screen; the form waits with its password.
         drafts.replaceDraft(encrypting, {...draft, step: bytes === null ? 'failed' : 'editing'});
@@ -80,7 +83,7 @@ export function createBackupActions({services, state, drafts, vault}: ActionCont
 
       const saving: BackupDraft = {...draft, step: 'saving'};
       if (drafts.replaceDraft(encrypting, saving)) {
-        const step = await saveFile(bytes, getIds(accounts));
+        const step = await saveFile(bytes, accountIds);
         const passwords = step === 'saved' ? {password: '', confirmation: ''} : draft;
         drafts.replaceDraft(saving, {...draft, ...passwords, step});
       }

@@ -57,3 +57,11 @@ export function isDraftOfKind<Kind extends Draft['kind']>(
 ): draft is DraftOfKind<Kind> {
   return draft?.kind === kind;
 }
+
+/** Returns a value that stays the same while the user types in a draft or checks its rows. */
+export function getDraftIdentity(draft: Draft): unknown {
+  if (draft.kind === 'account') return draft.accountId;
+  if (draft.kind === 'edit') return draft.account;
+  if (draft.kind === 'review') return draft.collection.items;
+  return draft;
+}

@@ -1,15 +1,17 @@
 import type {Clock} from '../services/system';
-import {isDraftOfKind, type Draft, type DraftOfKind} from './draft';
+import {getDraftIdentity, isDraftOfKind, type Draft, type DraftOfKind} from './draft';
 import {setState, type State} from './state';
 
-export const DRAFT_TIMEOUT_MS = 5 * 60 * 1000;
+const DRAFT_TIMEOUT_MS = 5 * 60 * 1000;
 
 export type DraftStore = {
   getDraft: () => Draft | null;
   getDraftOfKind: <Kind extends Draft['kind']>(kind: Kind) => DraftOfKind<Kind> | null;
   setDraft: (draft: Draft | null) => void;
   /** For the end of asynchronous work: does nothing if the user has left or changed `expected`. */
-  replaceDraft: (expected: Draft, next: Draft | null) => boolean;
+  replaceDraft: (expected: Draft, next: Draft) => boolean;
+  /** Closes the draft of a finished save, also if the user typed on during the commit. */
+  closeSavedDraft: (saved: Draft) => void;
   handleLock: () => void;
   handleUnlock: () => void;
 };
@@ -65,6 +67,11 @@ export function createDraftStore(state: State, clock: Clock): DraftStore {
         setDraft(next);
       }
       return isCurrent;
+    },
+    closeSavedDraft(saved) {
+      if (state.draft !== null && getDraftIdentity(state.draft) === getDraftIdentity(saved)) {
+        setDraft(null);
+      }
     },
     handleLock() {
       if (state.draft !== null && timeout === null) {

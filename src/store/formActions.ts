@@ -76,7 +76,7 @@ export function createFormActions(context: ActionContext) {
       if (status !== 'committed') {
         return 'failed';
       }
-      drafts.replaceDraft(draft, null);
+      drafts.closeSavedDraft(draft);
       showToast(state, {tone: 'success', message: 'Changes saved'});
       return 'saved';
     },

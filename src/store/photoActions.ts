@@ -1,10 +1,12 @@
 import {MAX_IMAGE_COUNT} from '../import/limits';
-import {addImage, EMPTY_COLLECTION} from '../import/review/importCollection';
+import {addImage} from '../import/review/importCollection';
 import type {ActionContext} from './actionContext';
 import type {PhotosDraft} from './draft';
+import {getOpenCollection} from './openCollection';
 import {showToast} from './state';
 
-export function createPhotoActions({services, state, drafts}: ActionContext) {
+export function createPhotoActions(context: ActionContext) {
+  const {services, state, drafts} = context;
   const {images, getRandomBytes} = services;
 
   /** Resolves with `null` for an unreadable image, which must not stop the others. */
@@ -13,10 +15,9 @@ export function createPhotoActions({services, state, drafts}: ActionContext) {
   }
 
   async function decodeImages(uris: (string | null)[]): Promise<void> {
-    const openDraft = drafts.getDraft();
     let draft: PhotosDraft = {
       kind: 'photos',
-      collection: openDraft && 'collection' in openDraft ? openDraft.collection : EMPTY_COLLECTION,
+      collection: getOpenCollection(context),
       decodedImageCount: 0,
       imageCount: uris.length,
     };

@@ -27,7 +27,9 @@ export function createReviewActions(context: ActionContext, backup: BackupAction
       const message = `Imported ${formatCount(accounts.length, 'account')}`;
       const result = await saveNewAccounts(context, draft, accounts, message);
       if (result === 'saved') {
-        setState(state, {plaintextSource: draft.collection.plaintextSource});
+        setState(state, {
+          plaintextSource: draft.collection.plaintextSource ?? state.plaintextSource,
+        });
         await backup.recordRestoredAccounts(draft.collection.backedUpItemIds);
       }
       return result;

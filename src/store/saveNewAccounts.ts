@@ -19,7 +19,7 @@ export async function saveNewAccounts(
   if (status !== 'committed') {
     return 'failed';
   }
-  drafts.replaceDraft(draft, null);
+  drafts.closeSavedDraft(draft);
   setState(state, {addedAccountId: newAccounts[0]?.id ?? null});
   showToast(state, {tone: 'success', message: successMessage});
   return 'saved';

@@ -3,6 +3,7 @@ import {createBackupActions} from './backupActions';
 import {createDraftStore} from './draftStore';
 import {createFileActions} from './fileActions';
 import {createFormActions} from './formActions';
+import {handleIncomingLink} from './handleIncomingLink';
 import {createListActions} from './listActions';
 import {createPhotoActions} from './photoActions';
 import {createReviewActions} from './reviewActions';
@@ -30,6 +31,7 @@ function createStore(services: Services) {
     files: createFileActions(context),
     review: createReviewActions(context, backup),
     backup,
+    openLink: (uri: string) => handleIncomingLink(context, uri),
     discardDraft: () => drafts.setDraft(null),
     showToast: (toast: Toast) => showToast(state, toast),
     setToastInset: (toastInset: number) => setState(state, {toastInset}),
@@ -38,9 +40,9 @@ function createStore(services: Services) {
 }
 
 /** Subscribes to the device for the life of the process, and opens the first unlock prompt. */
-function startStore({services, state, scan, vault}: Store): void {
+function startStore({services, state, vault, openLink}: Store): void {
   services.appState.subscribe(status => setState(state, {isAppActive: status === 'active'}));
-  services.incomingLinks.subscribe(scan.handleIncomingLink);
+  services.incomingLinks.subscribe(openLink);
   vault.start();
   // A failed clean-up is repeated at the next launch.
   services.files.deleteTemporaryFiles().catch(() => undefined);

@@ -1,6 +1,7 @@
 import type {Account} from '../accounts/account';
 import {sortAccounts} from '../accounts/ordering';
 import type {VaultContent, VaultSnapshot, VaultVersion} from '../accounts/vaultSnapshot';
+import {guardKeystore} from '../lock/guardKeystore';
 import {createLockController} from '../lock/lockController';
 import type {Services} from '../services/services';
 import {createWatchSync} from '../sync/watchSync';
@@ -14,16 +15,18 @@ export type VaultActions = ReturnType<typeof createVaultActions>;
 
 /** Connects the lock, the vault and the watch to the state. It alone holds the open session. */
 export function createVaultActions(services: Services, state: State, drafts: DraftStore) {
-  const vault = createVault(services);
   const ticker = createTicker(state, services.clock);
   const watchSync = createWatchSync({
     ...services,
     onStatusChange: watchStatus => setState(state, {watchStatus}),
   });
   const lockController = createLockController(services, {
+    isUnlocked: () => session !== null,
     onLock: lock,
-    onUnlockDue: () => void unlock(),
+    onPromptDue: () => void unlock(),
   });
+  const keystore = guardKeystore(services.keystore, lockController);
+  const vault = createVault({...services, keystore});
   let session: VaultSession | null = null;
 
   function lock(): void {
@@ -46,11 +49,9 @@ export function createVaultActions(services: Services, state: State, drafts: Dra
     }
     const isRetry = state.vaultStatus === 'read_error';
     setState(state, {isVaultBusy: true});
-    const result = await lockController.runAuthentication(
-      () => vault.load(),
-      ({status}) => status === 'open',
-    );
-    if (result === null) {
+    const lockCount = lockController.getLockCount();
+    const result = await vault.load();
+    if (lockController.getLockCount() !== lockCount) {
       return;
     }
 
@@ -108,15 +109,12 @@ export function createVaultActions(services: Services, state: State, drafts: Dra
 
     /** Prompts again although the vault is open. */
     async reauthenticate(promptTitle: string) {
-      const result = await lockController.runAuthentication(
-        () => services.keystore.readVaultKey(promptTitle),
-        ({status}) => status === 'found',
-      );
+      const {status} = await keystore.readVaultKey(promptTitle);
       if (session !== null) {
         // Timers may have been suspended behind the prompt.
         ticker.start();
       }
-      return result?.status ?? 'unauthenticated';
+      return status;
     },
 
     runPermissionRequest: lockController.runPermissionRequest,

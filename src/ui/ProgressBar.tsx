@@ -7,6 +7,7 @@ export function ProgressBar({label, completedCount, totalCount}: Props) {
   const styles = useStyles();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -6,11 +6,16 @@ import {TextButton, type Action} from './TextButton';
 import {createStylesHook, SCREEN_MARGIN, useTheme} from './theme';
 import {getTextStyle} from './typography';
 
-/** Fills the window and keeps its children clear of the status bar and the home indicator. */
+/** Fills the window and keeps its children inside the safe area. */
 export function Screen({children}: {children: ReactNode}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const padding = {paddingTop: insets.top, paddingBottom: insets.bottom};
+  const padding = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
   return <View style={[styles.screen, padding]}>{children}</View>;
 }
 

@@ -66,6 +66,7 @@ describe('a row', () => {
 
 describe('a tap', () => {
   test('copies the code without a space, to expire with its period', async () => {
+    jest.setSystemTime(10_000);
     const {clipboard} = await launchApp({accounts: [createAccount({period: 60})]});
 
     await tapRow('amy@test');

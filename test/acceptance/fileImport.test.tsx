@@ -77,7 +77,7 @@ test('accounts from an encrypted file need no backup reminder', async () => {
   expect(screen.queryByText(/in no backup/)).toBeNull();
 });
 
-test('a wrong password can be corrected in place', async () => {
+test('a wrong password can be corrected without picking the file again', async () => {
   await importFile(readFixture('2fas-encrypted.2fas'));
   await enterPassword('wrong');
   expect(screen.getByRole('alert')).toHaveTextContent('Wrong password. Try again.');

@@ -108,6 +108,18 @@ describe('manual entry', () => {
     expect(getRowLabels()).toEqual(['amy@test']);
   });
 
+  test('typing during a save does not keep the saved form open', async () => {
+    const device = await launchApp();
+    await fillManualEntry({secret});
+    const finishWrite = device.holdKeystore('writeItem');
+    await press('Save');
+
+    await typeText('Label', 'amy@test2');
+    await finishWrite();
+
+    expect(getRowLabels()).toEqual(['amy@test']);
+  });
+
   test('Back leaves an empty form without a question', async () => {
     await launchApp();
     await openAddOption('Enter manually');
@@ -170,6 +182,16 @@ describe('a link in the secret field', () => {
     }
 
     expect(getFieldValue('Secret')).toBe(link);
+    expect(queryRenderedCodes()).toEqual([]);
+  });
+
+  test('is not read when a character of a typed link is deleted', async () => {
+    await launchApp();
+    await fillManualEntry({secret: 'otpauth:'});
+    await typeText('Secret', link);
+
+    await typeText('Secret', link.slice(0, -12));
+
     expect(queryRenderedCodes()).toEqual([]);
   });
 

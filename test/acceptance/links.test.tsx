@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createAccount, createAccounts} from '../createAccount';
+import {createAccount, createAccounts, RFC_SECRET_BASE32} from '../createAccount';
 import {encodeMigrationUri} from '../encodeMigrationUri';
 import {encodeOtpauthUri} from '../encodeOtpauthUri';
 import {
@@ -13,6 +13,8 @@ import {
   queryRenderedCodes,
   relaunchApp,
   renderApp,
+  runRowAction,
+  typeText,
 } from './renderApp';
 
 const LINK = encodeOtpauthUri(createAccount());
@@ -38,7 +40,7 @@ describe.each(PLATFORMS)('a link on %s', platform => {
     expect(getFieldValue('Label')).toBe('amy@test');
   });
 
-  test('that arrives after a long absence is kept', async () => {
+  test('that arrives after an hour in the background is kept', async () => {
     const device = await launchApp({platform});
     await fillManualEntry({secret: 'GEZD'});
     await perform(device.appState.leaveApp);
@@ -93,4 +95,35 @@ test('the same link twice stays on Confirm', async () => {
   await perform(() => device.openLink(LINK));
 
   expect(screen.getByText('Confirm account')).toBeOnTheScreen();
+});
+
+test("a link's parameters replace those of the same key typed by hand", async () => {
+  const device = await launchApp();
+  await fillManualEntry({secret: RFC_SECRET_BASE32});
+
+  await perform(() => device.openLink(encodeOtpauthUri(createAccount({digits: 8}))));
+
+  expect(screen.getByText('9428 7082')).toBeOnTheScreen();
+});
+
+test('an unsupported link keeps an unfinished form', async () => {
+  const device = await launchApp();
+  await fillManualEntry({secret: 'GEZD'});
+
+  await perform(() => device.openLink(encodeOtpauthUri(createAccount({type: 'hotp'}))));
+
+  expect(getFieldValue('Secret')).toBe('GEZD');
+  expect(screen.getByText('Counter-based codes not supported')).toBeOnTheScreen();
+});
+
+test('a link waits until an edit is saved', async () => {
+  const device = await launchApp({accounts: createAccounts(1)});
+  await runRowAction('user0@test', 'edit');
+  await typeText('Label', 'renamed');
+  await perform(() => device.openLink(LINK));
+  expect(getFieldValue('Label')).toBe('renamed');
+
+  await press('Save');
+
+  expect(getFieldValue('Label')).toBe('amy@test');
 });

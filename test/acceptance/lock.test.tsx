@@ -2,7 +2,6 @@ import {screen} from '@testing-library/react-native';
 import {createAccount, RFC_SECRET_BASE32} from '../createAccount';
 import {
   advanceTime,
-  createDeferred,
   createDevice,
   fillManualEntry,
   getFieldValue,
@@ -65,7 +64,7 @@ describe.each(PLATFORMS)('the lock on %s', platform => {
     expect(device.authenticator.getPromptCount()).toBe(2);
   });
 
-  test('shows the current code, not the last one, after a long absence', async () => {
+  test('shows the current code, not the last one, after 60 s in the background', async () => {
     const device = await launchApp({platform, accounts});
 
     await leaveAndReturn(device, 60_000);
@@ -111,7 +110,7 @@ describe.each(PLATFORMS)('the lock on %s', platform => {
     expect(screen.getByText('No accounts yet')).toBeOnTheScreen();
   });
 
-  test('a cancelled unlock does not extend the life of a form', async () => {
+  test('a cancelled unlock does not restart the timeout of a form', async () => {
     const device = await launchApp({platform});
     await fillManualEntry({secret: 'GEZD'});
     device.authenticator.setOutcome('cancel');
@@ -147,13 +146,11 @@ describe('a commit that is running when the app locks', () => {
   /** Presses Save and locks while the snapshot's write is held open. */
   async function lockDuringSave() {
     const device = await launchApp({watchControls: {isPaired: true}});
-    const write = createDeferred();
-    const {writeItem} = device.keystore;
-    device.keystore.writeItem = (...args) => write.promise.then(() => writeItem(...args));
+    const finishWrite = device.holdKeystore('writeItem');
     await fillManualEntry({secret: RFC_SECRET_BASE32});
     await press('Save');
     await perform(device.appState.leaveApp);
-    return {device, finishWrite: () => perform(write.resolve)};
+    return {device, finishWrite};
   }
 
   test('is neither shown nor synced while locked', async () => {
@@ -184,6 +181,23 @@ describe('a commit that is running when the app locks', () => {
     expect(device.watch.getDisplay().accounts).toHaveLength(1);
   });
 });
+
+test.each(PLATFORMS)(
+  'leaving after the prompt but during the load does not unlock, on %s',
+  async platform => {
+    const device = await createDevice({platform, accounts});
+    const finishRead = device.holdKeystore('readItem');
+    await renderApp(device);
+    device.authenticator.setOutcome('cancel');
+
+    await perform(device.appState.leaveApp);
+    await finishRead();
+    await perform(() => device.appState.setStatus('active'));
+
+    expect(queryRenderedCodes()).toEqual([]);
+    expect(device.authenticator.getPromptCount()).toBe(2);
+  },
+);
 
 test('a form survives the recreation of the Android activity', async () => {
   const device = await launchApp({platform: 'android'});
@@ -227,7 +241,7 @@ describe('inactive on iOS', () => {
     expect(getRowLabels()).toEqual(['amy@test']);
   });
 
-  test('background during the prompt voids its result, however soon the user returns', async () => {
+  test('background during the prompt invalidates its result, however soon the user returns', async () => {
     const device = await launchApp({accounts, authenticationOutcome: 'wait'});
     await perform(device.appState.leaveApp);
     await perform(() => device.authenticator.answerPrompt(true));

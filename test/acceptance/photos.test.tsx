@@ -13,6 +13,7 @@ import {
   press,
   provideImages,
   renderApp,
+  scanCode,
 } from './renderApp';
 
 const LINKS = createAccounts(3).map(encodeOtpauthUri);
@@ -78,6 +79,19 @@ test('copies from an earlier process are deleted at launch', async () => {
   await renderApp(device);
 
   expect(device.pickers.countTemporaryCopies()).toBe(0);
+});
+
+test('a code that is scanned behind the open picker joins the review', async () => {
+  const device = await launchApp();
+  const choice = createDeferred();
+  device.pickers.setUser({chooseImages: () => choice.promise});
+  await openAddOption('Scan QR');
+  await press('Import from photos');
+  await scanCode(device, LINKS[0]);
+
+  await perform(() => choice.resolve([{decode: async () => [LINKS[1]]}]));
+
+  expect(screen.getByRole('button', {name: 'Import 2'})).toBeOnTheScreen();
 });
 
 test('decoding shows its progress', async () => {

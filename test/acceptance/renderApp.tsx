@@ -37,6 +37,22 @@ export async function advanceTime(milliseconds) {
   await perform();
 }
 
+/** Returns a function that delays every call of an operation until its own result is called. */
+function createKeystoreHolder(keystore) {
+  const holds = {};
+  for (const operation of ['readItem', 'writeItem']) {
+    const runOperation = keystore[operation];
+    keystore[operation] = async (...args) => {
+      await holds[operation]?.promise;
+      return runOperation(...args);
+    };
+  }
+  return operation => {
+    holds[operation] = createDeferred();
+    return () => perform(holds[operation].resolve);
+  };
+}
+
 /** Creates a phone, without a watch unless `watchControls` is given, that stores `accounts`. */
 export async function createDevice({accounts, platform = 'ios', ...options} = {}) {
   const device = createFakeDevice({platform, watchControls: {isPaired: false}, ...options});
@@ -44,7 +60,7 @@ export async function createDevice({accounts, platform = 'ios', ...options} = {}
   if (accounts) {
     await seedVault(device.storage, platform, accounts);
   }
-  return device;
+  return {...device, holdKeystore: createKeystoreHolder(device.keystore)};
 }
 
 export async function renderApp(device) {

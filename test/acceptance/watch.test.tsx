@@ -110,7 +110,7 @@ test('Replace sends this phone’s list after a confirmation', async () => {
   expect(screen.getByText('Your watch is up to date')).toBeOnTheScreen();
 });
 
-test('Replace still applies when a later commit overtakes it', async () => {
+test('Replace still applies when a later commit supersedes its payload', async () => {
   const device = await launchWithOtherVault();
   await perform(() => device.watchLink.setInRange(false));
   await press('Replace');

@@ -43,15 +43,17 @@ export function hasValidEntry(collection: ImportCollection): boolean {
   return collection.items.some(({entry}) => entry.status === 'valid');
 }
 
-/** True if `scan` would add nothing new, as when a link is opened twice. */
-export function hasEverySecret(collection: ImportCollection, scan: ScanResult): boolean {
-  return scan.entries.every(
-    scanned =>
-      scanned.status === 'valid' &&
-      collection.items.some(
-        ({entry}) => entry.status === 'valid' && equalBytes(entry.secret, scanned.secret),
-      ),
+/** Removes the items whose secret is in `scan`, so that a link replaces an earlier copy of itself. */
+export function removeSupersededItems(
+  collection: ImportCollection,
+  scan: ScanResult,
+): ImportCollection {
+  const secrets = scan.entries.flatMap(entry => (entry.status === 'valid' ? [entry.secret] : []));
+  const items = collection.items.filter(
+    ({entry}) =>
+      entry.status !== 'valid' || !secrets.some(secret => equalBytes(secret, entry.secret)),
   );
+  return {...collection, items};
 }
 
 export function addEntries(

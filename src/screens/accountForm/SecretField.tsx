@@ -5,7 +5,7 @@ import type {AccountDraft} from '../../store/draft';
 import {useStore} from '../../store/hooks';
 import {IconButton} from '../../ui/IconButton';
 import {TextField, type TextFieldHandle} from '../../ui/TextField';
-import {REJECTION_MESSAGES} from '../shared/messages';
+import {REJECTION_MESSAGES} from '../../ui/rejectionMessages';
 
 const MASK = '•••• •••• •••• ••••';
 
@@ -25,7 +25,9 @@ type Props = {
 
 /** A link must arrive whole: parsed while it is being typed, it would give a truncated secret. */
 function isPastedLink(previousText: string, text: string): boolean {
-  return text.includes('://') && !(text.startsWith(previousText) && previousText.includes(':/'));
+  // Unlike a length comparison, this also holds for a word deletion or several keys in one event.
+  const wasTypingLink = previousText.includes(':');
+  return text.includes('://') && !wasTypingLink;
 }
 
 /** Not a secure input, which would invite the system to save the key as a password. */

@@ -62,7 +62,9 @@ export const AccountRow = memo(function AccountRow(props: Props) {
       accessibilityActions={actions}
       onAccessibilityAction={({nativeEvent}) => {
         const action = actions.find(({name}) => name === nativeEvent.actionName);
-        onAction(action?.name ?? 'copy', account);
+        if (action) {
+          onAction(action.name, account);
+        }
       }}
       onPress={() => onAction('copy', account)}
       onLongPress={() => onAction('openMenu', account)}

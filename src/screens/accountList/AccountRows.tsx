@@ -8,7 +8,7 @@ import {useTheme} from '../../ui/theme';
 import {AccountRow, type RowAction} from './AccountRow';
 import {getRowLayouts} from './rowLayout';
 
-/** A screenful of rows at unlock; then one more screenful above and below the visible rows. */
+/** One viewport of rows at unlock; then one more above and one below it. */
 const INITIAL_ROW_COUNT = 7;
 const WINDOW_SIZE = 3;
 const DRAG_STYLE = {opacity: 0.92};

@@ -49,7 +49,7 @@ function Reminder({icon, message, action, onDismiss}: ReminderProps) {
   );
 }
 
-/** One reminder at a time. It sits under the rows, so that none moves as the user aims at it. */
+/** One reminder at a time. It is below the list, so that its late appearance moves no row. */
 export function ListReminder() {
   const {list, backup} = useStore();
   const accounts = useStoreState(state => state.accounts);

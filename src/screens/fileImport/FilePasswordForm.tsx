@@ -24,7 +24,6 @@ export function FilePasswordForm({draft}: {draft: Extract<FileDraft, {step: 'pas
             error={isPasswordWrong ? 'Wrong password. Try again.' : undefined}
             onChangeText={text => files.setFilePassword(file, text)}
             autoFocus
-            autoComplete="current-password"
             returnKeyType="go"
             onSubmitEditing={submit}
           />

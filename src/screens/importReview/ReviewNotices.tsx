@@ -5,7 +5,7 @@ import {Notice} from '../../ui/Notice';
 import {useBusyAction} from '../../ui/useBusyAction';
 import {describeCompleteExport, describeImageCounts, describeMissingCodes} from './reviewMessages';
 
-/** With more rows than this, the rejected ones start below the first screenful. */
+/** With more rows than this, the rejected ones start below the viewport. */
 const VISIBLE_ROW_COUNT = 5;
 
 type Props = {collection: ImportCollection; rejectionCount: number};

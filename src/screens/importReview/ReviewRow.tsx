@@ -10,7 +10,7 @@ import {Icon} from '../../ui/Icon';
 import {Separator} from '../../ui/Section';
 import {Text} from '../../ui/Text';
 import {CARD_PADDING, CARD_RADIUS, createStylesHook} from '../../ui/theme';
-import {REJECTION_MESSAGES} from '../shared/messages';
+import {REJECTION_MESSAGES} from '../../ui/rejectionMessages';
 
 const CONFLICT_MESSAGES: Record<Conflict, string> = {
   duplicate_in_vault: 'Already on this phone',

@@ -1,6 +1,6 @@
 import {identifyForeignCode, type ForeignCodeKind} from '../../import/identifyForeignCode';
 import type {RejectionReason} from '../../import/importEntry';
-import {REJECTION_MESSAGES} from '../shared/messages';
+import {REJECTION_MESSAGES} from '../../ui/rejectionMessages';
 
 const FOREIGN_CODE_MESSAGES: Record<ForeignCodeKind, string> = {
   passkey: 'This code signs in with a passkey. Scan it with your phone’s Camera app.',

@@ -1,31 +1,25 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
 import {useStore} from '../../store/hooks';
 import {Confirmation} from '../../ui/Confirmation';
 import {Sheet} from '../../ui/Sheet';
 
 type Props = {title: string; message: string; cancelTitle: string};
 
-/** While mounted, asks before Back, Cancel or Android's back gesture discards the draft. */
+/** While mounted, asks before Back, Cancel or a back gesture discards the draft. */
 export function DiscardGuard({title, message, cancelTitle}: Props) {
   const navigation = useNavigation();
   const {discardDraft} = useStore();
   const [isAsking, setIsAsking] = useState(false);
 
-  useEffect(() => {
-    // The iOS swipe removes the screen natively, before JavaScript could ask.
-    navigation.setOptions({gestureEnabled: false});
-    const unsubscribe = navigation.addListener('beforeRemove', event => {
-      if (event.data.action.type === 'GO_BACK') {
-        event.preventDefault();
-        setIsAsking(true);
-      }
-    });
-    return () => {
-      unsubscribe();
-      navigation.setOptions({gestureEnabled: true});
-    };
-  }, [navigation]);
+  usePreventRemove(true, ({data: {action}}) => {
+    // Any other action follows a change of the draft, such as a finished save.
+    if (action.type === 'GO_BACK' || action.type === 'POP') {
+      setIsAsking(true);
+    } else {
+      navigation.dispatch(action);
+    }
+  });
 
   const stopAsking = () => setIsAsking(false);
   return (
