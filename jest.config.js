@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'lucide-react-native',
+  '@exodus',
   '@noble',
   '@scure',
   '@panva',

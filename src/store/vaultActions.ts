@@ -29,6 +29,11 @@ export function createVaultActions(services: Services, state: State, drafts: Dra
   const vault = createVault({...services, keystore});
   let session: VaultSession | null = null;
 
+  /** React Native draws only after a task's microtasks, which would include sealing the payload. */
+  function scheduleWatchSync(): void {
+    setTimeout(() => watchSync.setSnapshot(session?.getSnapshot() ?? null), 0);
+  }
+
   function lock(): void {
     session = null;
     ticker.stop();
@@ -78,9 +83,8 @@ export function createVaultActions(services: Services, state: State, drafts: Dra
     const result = await committingSession.commit(update);
     // A commit that outlives its session is stored, but is neither shown nor synced.
     if (session === committingSession && result.status !== 'failed') {
-      const snapshot = committingSession.getSnapshot();
-      setState(state, {accounts: sortAccounts(snapshot.accounts)});
-      watchSync.setSnapshot(snapshot);
+      setState(state, {accounts: sortAccounts(committingSession.getSnapshot().accounts)});
+      scheduleWatchSync();
     }
     return result;
   }
@@ -133,9 +137,7 @@ export function createVaultActions(services: Services, state: State, drafts: Dra
     },
 
     /** Called after the first render of an unlock, so that syncing never delays the first code. */
-    startWatchSync(): void {
-      watchSync.setSnapshot(session?.getSnapshot() ?? null);
-    },
+    startWatchSync: scheduleWatchSync,
 
     syncWatchAgain: () => watchSync.syncAgain(),
 

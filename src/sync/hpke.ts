@@ -1,9 +1,9 @@
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {
   AEAD_ChaCha20Poly1305,
   KDF_HKDF_SHA256,
   KEM_DHKEM_X25519_HKDF_SHA256,
 } from '@panva/hpke-noble';
-import {base64} from '@scure/base';
 import {CipherSuite, concat, encode, type KEM} from 'hpke';
 import type {GetRandomBytes} from '../services/crypto';
 
@@ -29,9 +29,9 @@ export async function sealPayload(
   getRandomBytes: GetRandomBytes,
 ): Promise<string> {
   const suite = createCipherSuite(getRandomBytes);
-  const publicKey = await suite.DeserializePublicKey(base64.decode(watchPublicKey));
+  const publicKey = await suite.DeserializePublicKey(fromBase64(watchPublicKey));
   const {encapsulatedSecret, ciphertext} = await suite.Seal(publicKey, plaintext, {
     info: HPKE_INFO,
   });
-  return base64.encode(concat(encapsulatedSecret, ciphertext));
+  return toBase64(concat(encapsulatedSecret, ciphertext));
 }

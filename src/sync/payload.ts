@@ -1,4 +1,4 @@
-import {base64} from '@scure/base';
+import {toBase64} from '@exodus/bytes/base64.js';
 import type {Account} from '../accounts/account';
 import {sortAccounts} from '../accounts/ordering';
 import type {VaultSnapshot, VaultVersion} from '../accounts/vaultSnapshot';
@@ -19,7 +19,7 @@ export type WatchPayload = VaultVersion & {
 
 function createPayloadAccount(account: Account): PayloadAccount {
   const {id, issuer, label, algorithm, digits, period, secret} = account;
-  return {id, issuer, label, algorithm, digits, period, secretB64: base64.encode(secret)};
+  return {id, issuer, label, algorithm, digits, period, secretB64: toBase64(secret)};
 }
 
 /** Returns the plaintext that is sealed to the watch's key: a `WatchPayload` as UTF-8 JSON. */

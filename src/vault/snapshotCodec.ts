@@ -1,6 +1,6 @@
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import {gcm} from '@noble/ciphers/aes.js';
 import {bytesToUtf8, concatBytes, utf8ToBytes} from '@noble/ciphers/utils.js';
-import {base64} from '@scure/base';
 import * as v from 'valibot';
 import {MAX_ACCOUNT_COUNT} from '../accounts/account';
 import type {VaultSnapshot} from '../accounts/vaultSnapshot';
@@ -65,7 +65,7 @@ export function encodeSnapshot(
     schemaVersion: SCHEMA_VERSION,
     accounts: snapshot.accounts.map(account => ({
       ...account,
-      secret: base64.encode(account.secret),
+      secret: toBase64(account.secret),
     })),
   });
   if (!parsed.success) {
@@ -75,12 +75,12 @@ export function encodeSnapshot(
   const nonce = getRandomBytes(NONCE_BYTE_COUNT);
   const plaintext = utf8ToBytes(JSON.stringify(parsed.output));
   const ciphertext = createCipher(key, nonce, snapshot.revision).encrypt(plaintext);
-  return base64.encode(concatBytes(nonce, ciphertext));
+  return toBase64(concatBytes(nonce, ciphertext));
 }
 
 function decryptValue(value: string, key: Uint8Array, revision: number): Uint8Array | null {
   try {
-    const bytes = base64.decode(value);
+    const bytes = fromBase64(value);
     const nonce = bytes.subarray(0, NONCE_BYTE_COUNT);
     return createCipher(key, nonce, revision).decrypt(bytes.subarray(NONCE_BYTE_COUNT));
   } catch {
@@ -97,7 +97,7 @@ function parsePlaintext(plaintext: Uint8Array): DecodeResult {
     const {schemaVersion, accounts, ...fields} = v.parse(StoredSnapshotSchema, json);
     const decodedAccounts = accounts.map(account => ({
       ...account,
-      secret: base64.decode(account.secret),
+      secret: fromBase64(account.secret),
     }));
     return {status: 'decoded', snapshot: {...fields, accounts: decodedAccounts}};
   } catch {

@@ -1,4 +1,4 @@
-import {base64} from '@scure/base';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import type {Keystore, VaultKeyReadResult} from '../services/keystore';
 import type {VaultServices} from './snapshotItems';
 
@@ -15,7 +15,7 @@ export async function createKey(services: VaultServices): Promise<VaultKeyReadRe
   const {keystore, getRandomBytes} = services;
   // Android cannot encrypt with an invalidated Keystore key, so a leftover one must go first.
   await keystore.deleteVaultKey();
-  const value = base64.encode(getRandomBytes(KEY_BYTE_COUNT));
+  const value = toBase64(getRandomBytes(KEY_BYTE_COUNT));
   const outcome = await keystore.writeVaultKey(value, UNLOCK_PROMPT_TITLE);
   return outcome === 'written' ? readKey(keystore) : {status: 'unauthenticated'};
 }
@@ -23,7 +23,7 @@ export async function createKey(services: VaultServices): Promise<VaultKeyReadRe
 /** Returns `null` unless `value` is the Base64 encoding of `KEY_BYTE_COUNT` bytes. */
 export function decodeKey(value: string): Uint8Array | null {
   try {
-    const key = base64.decode(value);
+    const key = fromBase64(value);
     return key.length === KEY_BYTE_COUNT ? key : null;
   } catch {
     return null;

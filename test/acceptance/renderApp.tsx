@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 import {App} from '../../src/app/App';
 import {createFakeDevice} from '../fakes/fakeDevice';
@@ -12,6 +13,8 @@ const START_TIME_MS = 40_000;
 const FLUSH_TURN_COUNT = 8;
 
 setUpTests();
+// The preset's default is a font scale of 2, at which rows have no icons.
+Dimensions.set({window: {width: 393, height: 852, scale: 3, fontScale: 1}});
 
 beforeEach(() => {
   jest.useFakeTimers({now: START_TIME_MS});
@@ -28,7 +31,8 @@ export async function perform(action = () => undefined) {
     action();
   });
   for (let turn = 0; turn < FLUSH_TURN_COUNT; turn++) {
-    await act(() => jest.advanceTimersByTimeAsync(0));
+    // The asynchronous variant would add 1 ms to a zero timeout that a promise reaction sets.
+    await act(async () => jest.advanceTimersByTime(0));
   }
 }
 
