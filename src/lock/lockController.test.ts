@@ -40,6 +40,17 @@ test('a lock discards a result that is waiting for active, without waiting itsel
   expect(await result).toBeNull();
 });
 
+test("background after Android's credential screen has closed discards its result", async () => {
+  const {controller, setStatus} = startUnlocked('android');
+  const result = controller.runAuthentication(resolveIn('background', setStatus), isTrue);
+  await new Promise(setImmediate);
+
+  setStatus('active');
+  setStatus('background');
+
+  expect(await result).toBeNull();
+});
+
 test('a prompt from before a lock does not exempt a later inactive', () => {
   const {controller, setStatus, onLock} = startUnlocked('ios');
   void controller.runAuthentication(PENDING, isTrue);

@@ -192,6 +192,7 @@ test.each(PLATFORMS)(
 
     await perform(device.appState.leaveApp);
     await finishRead();
+    expect(queryRenderedCodes()).toEqual([]);
     await perform(() => device.appState.setStatus('active'));
 
     expect(queryRenderedCodes()).toEqual([]);
