@@ -5,6 +5,8 @@ export const MAX_IMAGE_COUNT = 20;
 export const MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024;
 /** Of a CSV file or URI list. Millions of short lines would block the app for many seconds. */
 export const MAX_LINE_COUNT = 200_000;
+/** Objects, or arrays, of a JSON file. Parsing millions of empty ones would do the same. */
+export const MAX_JSON_CONTAINER_COUNT = 500_000;
 /** Valid and rejected entries of one file. */
 export const MAX_ENTRY_COUNT = 5000;
 /** A URI in a file can hold notes or hundreds of accounts, so it may exceed a QR code. */

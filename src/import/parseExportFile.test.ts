@@ -9,7 +9,13 @@ import {
   readFixtureText,
 } from '../../test/exportFixtures';
 import {nodeDeriveKey} from '../../test/nodeDeriveKey';
-import {MAX_ENTRY_COUNT, MAX_FILE_BYTE_COUNT, MAX_FILE_URI_LENGTH} from './limits';
+import {
+  MAX_ENTRY_COUNT,
+  MAX_FILE_BYTE_COUNT,
+  MAX_FILE_URI_LENGTH,
+  MAX_JSON_CONTAINER_COUNT,
+  MAX_LINE_COUNT,
+} from './limits';
 import {parseExportFile} from './parseExportFile';
 
 const URI = `otpauth://totp/Example:amy?secret=${RFC_SECRET_BASE32}`;
@@ -121,6 +127,21 @@ describe('CSV', () => {
     ]);
   });
 
+  test('a shifted Bitwarden row is not read as a row with extra cells', async () => {
+    const header = 'name,login_username,login_password,login_totp';
+    const text = `${header}\nExample, Inc,amy,${RFC_SECRET_BASE32},${URI}`;
+
+    expect(await getOutcomes(text)).toEqual(['malformed_payload']);
+  });
+
+  test('a cell with two URIs is rejected without showing a secret as a name', async () => {
+    const text = `${APPLE_HEADER}\nExample,,amy,,,"${URI}&issuer=Example ${URI}&digits=8"`;
+
+    expect(await parseFile(text)).toEqual([
+      {status: 'rejected', reason: 'malformed_payload', issuer: 'Example', label: 'amy'},
+    ]);
+  });
+
   test('a row that ends within its secret is rejected', async () => {
     const text = `Title,OTPAuth,Archived\nExample,${URI.slice(0, -8)}`;
 
@@ -150,6 +171,8 @@ describe('URI lists', () => {
   test.each([
     ['other text after a URI is rejected', `${URI}\nGEZDGNBV`, ['valid', 'not_otp_uri']],
     ['a damaged first URI is not a title', `${URI.slice(1)}\n${URI}`, ['not_otp_uri', 'valid']],
+    ['a first Steam URI is not a title', `steam://AAAA\n${URI}`, ['unsupported_type', 'valid']],
+    ['concatenated files give both entries', `${URI}&issuer=Example${URI}`, ['valid', 'valid']],
     ['a commented URI is skipped', `# ${URI}\n${URI}`, ['valid']],
     ['URIs on one line are separate entries', `${URI},${URI} ${URI}`, ['valid', 'valid', 'valid']],
     ['a quoted line is unquoted', `"${URI}"`, ['valid']],
@@ -255,6 +278,8 @@ describe('refusals', () => {
     ['an empty LastPass file', editFixture('lastpass.json', 'accounts', []), 'no_accounts'],
     ['passwords without codes', `${APPLE_HEADER}\nExample,,amy,password,,`, 'no_accounts'],
     ['an oversized file', new Uint8Array(MAX_FILE_BYTE_COUNT + 1), 'file_too_large'],
+    ['too many lines', URI + '\n'.repeat(MAX_LINE_COUNT), 'file_too_large'],
+    ['too many JSON objects', `[${'{},'.repeat(MAX_JSON_CONTAINER_COUNT)}{}]`, 'file_too_large'],
   ])('%s', async (_, content, code) => {
     await expect(parseFile(content)).rejects.toMatchObject({code});
   });

@@ -6,7 +6,7 @@ import {ExportFileError} from './exportFileError';
 import {aegisJson} from './formats/aegis';
 import {andOtpJson, isEncryptedAndOtp} from './formats/andOtp';
 import {applePasswordsCsv} from './formats/applePasswords';
-import {bitwardenCsv, bitwardenJson} from './formats/bitwarden';
+import {bitwardenAuthenticatorCsv, bitwardenCsv, bitwardenJson} from './formats/bitwarden';
 import {encryptedBitwardenJson} from './formats/bitwardenEncrypted';
 import {enteJson} from './formats/ente';
 import {freeOtpPlusJson} from './formats/freeOtpPlus';
@@ -20,7 +20,7 @@ import {twoFasJson} from './formats/twoFas';
 import {isUriList, readUriList} from './formats/uriList';
 import {createEntry} from './importEntry';
 import type {EntryInput, ImportEntry} from './importEntry';
-import {MAX_FILE_BYTE_COUNT, MAX_LINE_COUNT} from './limits';
+import {MAX_FILE_BYTE_COUNT, MAX_JSON_CONTAINER_COUNT, MAX_LINE_COUNT} from './limits';
 
 const JSON_FORMATS = [
   aegisJson,
@@ -36,8 +36,14 @@ const JSON_FORMATS = [
   raivoJson,
   andOtpJson,
 ];
-/** 1Password precedes Apple Passwords, whose columns it includes. */
-const CSV_FORMATS = [bitwardenCsv, onePasswordCsv, applePasswordsCsv, keePassXcCsv];
+/** The first match wins, so a format precedes any whose columns it includes. */
+const CSV_FORMATS = [
+  bitwardenCsv,
+  bitwardenAuthenticatorCsv,
+  onePasswordCsv,
+  applePasswordsCsv,
+  keePassXcCsv,
+];
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const UTF16_BYTE_ORDER_MARKS = [
@@ -62,10 +68,11 @@ function parseJson(text: string): unknown {
   }
 }
 
-function hasTooManyLines(text: string): boolean {
-  return ['\n', '\r'].some(
-    lineBreak => text.split(lineBreak, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT,
-  );
+/** Throws if any one of `separators` splits `text` into more than `maxPartCount` parts. */
+function assertPartCount(text: string, separators: string[], maxPartCount: number): void {
+  if (separators.some(separator => text.split(separator, maxPartCount + 1).length > maxPartCount)) {
+    throw new ExportFileError('file_too_large');
+  }
 }
 
 async function readText(text: string, options: DecryptionOptions): Promise<EntryInput[]> {
@@ -74,6 +81,7 @@ async function readText(text: string, options: DecryptionOptions): Promise<Entry
     return [];
   }
 
+  assertPartCount(text, ['{', '['], MAX_JSON_CONTAINER_COUNT);
   const json = parseJson(trimmedText);
   const jsonFormat = JSON_FORMATS.find(format => format.matches(json));
   if (jsonFormat !== undefined) {
@@ -83,9 +91,7 @@ async function readText(text: string, options: DecryptionOptions): Promise<Entry
     throw new ExportFileError(json === undefined ? 'damaged_file' : 'unknown_format');
   }
 
-  if (hasTooManyLines(text)) {
-    throw new ExportFileError('file_too_large');
-  }
+  assertPartCount(text, ['\n', '\r'], MAX_LINE_COUNT);
   const lines = text.replace(IRREGULAR_LINE_BREAKS, '\n');
   const inputs = readCsv(lines, CSV_FORMATS) ?? (isUriList(lines) ? readUriList(lines) : undefined);
   if (inputs === undefined) {

@@ -3,7 +3,8 @@ import {createAccount, RFC_SECRET_BASE32} from '../../test/createAccount';
 import {encodeMigrationPayload, encodeMigrationUri} from '../../test/encodeMigrationUri';
 import links from '../../test/fixtures/links.json';
 import {generateCode} from '../otp/totp';
-import {MAX_SCANNED_TEXT_LENGTH, parseScannedText} from './parseScannedText';
+import {MAX_SCANNED_TEXT_LENGTH} from './limits';
+import {parseScannedText} from './parseScannedText';
 
 const SECRET = `secret=${RFC_SECRET_BASE32}`;
 
@@ -52,6 +53,7 @@ describe('otpauth URIs', () => {
   test.each([
     ['encoder=steam', `otpauth://totp/amy?${SECRET}&encoder=Steam`, 'unsupported_type'],
     ['the steam scheme', `steam://${RFC_SECRET_BASE32}`, 'unsupported_type'],
+    ["Steam's own URI", `otpauth://totp/Steam:amy?${SECRET}&issuer=Steam`, 'unsupported_type'],
     ['two secrets', `otpauth://totp/amy?${SECRET}&secret=JBSWY3DPEHPK3PXP`, 'malformed_payload'],
     ['two periods', `otpauth://totp/amy?${SECRET}&period=30&period=60`, 'malformed_payload'],
     ['no type', `otpauth:///amy?${SECRET}`, 'malformed_payload'],
@@ -60,6 +62,15 @@ describe('otpauth URIs', () => {
   ])('rejects %s', (_, text, expected) => {
     expect(getOutcomes(text)).toEqual([expected]);
   });
+
+  test.each([';', '?', ' ', '&amp;amp;', '&#38;', '\\u0026'])(
+    'rejects a digits parameter that follows %j instead of an ampersand',
+    delimiter => {
+      const text = `otpauth://totp/amy?${SECRET}&issuer=Example${delimiter}digits=8`;
+
+      expect(getOutcomes(text)).toEqual(['malformed_payload']);
+    },
+  );
 
   test('a URI with an escaped query delimiter does not show its secret as a name', () => {
     expect(parseScannedText(`otpauth://totp/amy%3F${SECRET}`).entries).toEqual([
@@ -73,8 +84,8 @@ describe('otpauth URIs', () => {
     ]);
   });
 
-  test('the parameters of a second URI do not apply to the first', () => {
-    const text = `otpauth://totp/a?${SECRET}&issuer=A\notpauth://totp/b?${SECRET}&digits=8`;
+  test.each(['\n', ''])('two URIs joined by %j keep their own parameters', separator => {
+    const text = `otpauth://totp/a?${SECRET}&issuer=A${separator}otpauth://totp/b?${SECRET}&digits=8`;
 
     expect(parseScannedText(text).entries).toMatchObject([
       {issuer: 'A', label: 'a', digits: 6},

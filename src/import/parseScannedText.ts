@@ -6,7 +6,6 @@ import type {MigrationBatch} from './migrationUri';
 import {readOtpauthUri} from './otpauthUri';
 import {parseUri, splitOtpUris} from './uri';
 
-export {MAX_SCANNED_TEXT_LENGTH};
 export type {MigrationBatch};
 
 export type ScanResult = {entries: ImportEntry[]; batch?: MigrationBatch};

@@ -15,7 +15,8 @@ const SCHEME_AND_HOST = /^([a-z][a-z-]{0,31}):\/\/([^/?]*)\/?/i;
 /** A question mark that no parameter follows is an unescaped part of the path. */
 const QUERY_START = /\?[\w-]*[=&]/;
 const PARAMETER_SEPARATOR = /&(?:amp;)?/i;
-const URI_SEPARATOR = /[\s,;](?=(?:apple-)?otpauth(?:-migration)?:\/\/)/i;
+/** Concatenated files leave no character between the last URI of one and the first of the next. */
+const URI_SEPARATOR = /(?:[\s,;]|(?<=\w))(?=(?:apple-)?otpauth(?:-migration)?:\/\/)/i;
 
 const HEX = '[0-9a-f]';
 const TAIL = `%[89ab]${HEX}`;
@@ -55,10 +56,14 @@ export function parseUri(text: string): Uri | undefined {
   };
 }
 
+export function splitParameters(queryText: string): string[] {
+  return queryText.split(PARAMETER_SEPARATOR);
+}
+
 /** Reads `+` in a value as a space. */
 export function parseQuery(queryText: string): Query {
   const query = new Map<string, string[]>();
-  for (const parameter of queryText.split(PARAMETER_SEPARATOR)) {
+  for (const parameter of splitParameters(queryText)) {
     const nameLength = parameter.indexOf('=');
     const value = parameter.slice(nameLength + 1);
     if (nameLength === -1 || value === '') {

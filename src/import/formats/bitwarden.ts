@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type {CsvFormat} from '../csv';
+import type {CsvFormat, CsvRow} from '../csv';
 import {assertEntryCount, readItems} from '../exportFormat';
 import type {JsonFormat} from '../exportFormat';
 import type {EntryInput} from '../importEntry';
@@ -42,18 +42,26 @@ export const bitwardenJson: JsonFormat = {
   read: readBitwardenItems,
 };
 
+function addPinnedFlag(input: EntryInput, row: CsvRow): EntryInput {
+  return {...input, pinned: Number(row.getCell('favorite')) === 1};
+}
+
 export const bitwardenCsv: CsvFormat = {
   titleColumn: 'name',
   usernameColumn: 'login_username',
   otpColumn: 'login_totp',
-  // Bitwarden Authenticator appends issuer, period and digits, which its header does not name.
+  signatureColumns: ['login_password'],
+  adjustInput: addPinnedFlag,
+};
+
+/** Each row appends issuer, period and digits, which the header does not name. */
+export const bitwardenAuthenticatorCsv: CsvFormat = {
+  ...bitwardenCsv,
+  signatureColumns: [],
   extraCellCount: 3,
-  adjustInput(input, {getCell, extraCells: [, period, digits]}) {
+  adjustInput(input, row) {
+    const [, period, digits] = row.extraCells;
     const isBareSecret = input.type === undefined;
-    return {
-      ...input,
-      ...(isBareSecret && {period, digits}),
-      pinned: Number(getCell('favorite')) === 1,
-    };
+    return addPinnedFlag(isBareSecret ? {...input, period, digits} : input, row);
   },
 };

@@ -11,8 +11,8 @@ import {parseQuery, parseUri, splitOtpUris} from '../uri';
 
 const LINE_WITH_URI = /^[ \t]*"?(?:apple-)?otpauth(?:-migration)?:\/\//im;
 const NON_EMPTY_LINE = /[^\n]+/g;
-/** What distinguishes a damaged first URI from a title line. */
-const URI_FRAGMENT = /otpauth(?:-migration)?:|[?&](?:secret|data)=/i;
+/** What distinguishes a damaged or unsupported first URI from a title line. */
+const URI_FRAGMENT = /otpauth(?:-migration)?:|steam:\/\/|[?&](?:secret|data)=/i;
 const BLANK_OR_COMMENT = /^(?:$|#)/;
 
 /** The `codeDisplay` parameter of Ente Auth. */
