@@ -30,6 +30,12 @@ const VARIANTS: Record<string, Omit<PreviewOptions, 'timeMs'>> = {
 
 /** Captures the variants named in `variantNames`, or all of them. */
 async function captureScreenshots(variantNames: string[]): Promise<void> {
+  const unknownName = variantNames.find(name => !(name in VARIANTS));
+  if (unknownName !== undefined) {
+    throw new Error(
+      `Unknown variant "${unknownName}"; expected ${Object.keys(VARIANTS).join(', ')}.`,
+    );
+  }
   const variants = Object.entries(VARIANTS).filter(
     ([name]) => variantNames.length === 0 || variantNames.includes(name),
   );

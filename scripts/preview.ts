@@ -9,7 +9,7 @@ const TIMEOUT_MS = 60_000;
 
 export type PreviewOptions = {
   colorScheme?: 'light' | 'dark';
-  /** The clock stands still at this time. */
+  /** The page's clock is fixed at this time. */
   timeMs: number;
   /** The options of dev/previewOptions.ts. */
   query?: Record<string, string>;
@@ -29,7 +29,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** What a person can do on the preview page. */
+/** The page object of the preview. */
 function createPreview(page: Page) {
   const phone = page.frameLocator('iframe');
   const getButton = (name: string | RegExp) =>

@@ -1,11 +1,10 @@
-import {createCipheriv, randomBytes} from 'node:crypto';
+import {createCipheriv} from 'node:crypto';
 import {createVault} from '../src/vault/vault';
 import {createAccount} from './createAccount';
+import {getRandomBytes} from './fakes/fakeCrypto';
 import {createFakeKeystore} from './fakes/fakeKeystore';
 
 export const PLATFORMS = ['ios', 'android'];
-
-export const getRandomBytes = byteCount => new Uint8Array(randomBytes(byteCount));
 
 export const getLabels = snapshot => snapshot.accounts.map(account => account.label);
 
@@ -22,7 +21,7 @@ export const failOperation =
 
 /** Encrypts `plaintext` as docs/vault.md describes, independently of the app's code. */
 export function encryptWithNode(plaintext, key, revision) {
-  const nonce = randomBytes(12);
+  const nonce = getRandomBytes(12);
   const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(Buffer.from(String(revision)));
   const ciphertext = Buffer.concat([cipher.update(plaintext, 'utf8'), cipher.final()]);
   return Buffer.concat([nonce, ciphertext, cipher.getAuthTag()]).toString('base64');

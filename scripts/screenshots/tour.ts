@@ -3,8 +3,8 @@ import type {Preview} from '../preview';
 /** 22 s remain of a 30 s period. */
 export const TOUR_TIME_MS = Date.UTC(2027, 0, 11, 9, 41, 8);
 
-/** Saves a picture of the phone as `name`, once `expectedText` is on its screen. */
+/** Saves a screenshot of the phone as `name`, once `expectedText` is on its screen. */
 export type Capture = (name: string, expectedText: string) => Promise<void>;
 
-/** A walk through some screens, starting from a fresh install. */
+/** Visits and captures a group of screens, starting from a fresh install. */
 export type Tour = (preview: Preview, capture: Capture) => Promise<void>;

@@ -61,7 +61,7 @@ function listPasswordForms(password: string): string[] {
 
 /**
  * Returns the plaintext of the first slot that the password opens. Unusable parameters are
- * reported before `password_required`, so that nobody types a password in vain.
+ * reported before `password_required`, so that no password is requested for such a file.
  */
 export async function decryptWithPassword(
   slots: readonly PasswordSlot[],

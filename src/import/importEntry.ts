@@ -2,8 +2,6 @@ import type {AccountFields, AccountNames} from '../accounts/account';
 import {normalizeNames, validateAccount} from '../accounts/validateAccount';
 import type {AccountInput, ValidationFailure} from '../accounts/validateAccount';
 
-export {MAX_ENTRY_COUNT} from './limits';
-
 export type RejectionReason =
   ValidationFailure | 'hotp' | 'unsupported_type' | 'malformed_payload' | 'not_otp_uri';
 

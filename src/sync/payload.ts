@@ -3,7 +3,7 @@ import type {Account} from '../accounts/account';
 import {sortAccounts} from '../accounts/ordering';
 import type {VaultSnapshot, VaultVersion} from '../accounts/vaultSnapshot';
 
-export const PAYLOAD_SCHEMA_VERSION = 1;
+const PAYLOAD_SCHEMA_VERSION = 1;
 
 export type PayloadAccount = Pick<
   Account,

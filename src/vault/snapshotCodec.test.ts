@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {createAccount, createAccounts} from '../../test/createAccount';
-import {encryptWithNode, getRandomBytes} from '../../test/createVaultHarness';
+import {encryptWithNode} from '../../test/createVaultHarness';
+import {getRandomBytes} from '../../test/fakes/fakeCrypto';
 import {MAX_ACCOUNT_COUNT} from '../accounts/account';
 import {MAX_NAME_LENGTH} from '../accounts/names';
 import {MAX_SECRET_BYTE_COUNT} from '../accounts/validateAccount';

@@ -3,6 +3,8 @@ import type {AccountFields} from '../../src/accounts/account';
 import type {Unsubscribe} from '../../src/services/system';
 import type {WatchMessage} from '../../src/services/watchLink';
 import type {WatchErrorCode} from '../../src/sync/ack';
+import {createEmitter} from './createEmitter';
+import type {KeystoreStorage} from './fakeKeystore';
 import {generatePrivateKey, loadWatchKey} from './fakeWatchCrypto';
 import {
   applyPayload,
@@ -16,12 +18,6 @@ import {
 } from './fakeWatchItem';
 
 const ITEM_NAME = 'watch-item';
-
-export type FakeWatchStorage = {
-  get: (name: string) => string | undefined;
-  set: (name: string, value: string) => unknown;
-  delete: (name: string) => unknown;
-};
 
 export type WatchDisplay =
   | {kind: 'accounts'; accounts: (AccountFields & {id: string})[]}
@@ -67,16 +63,11 @@ function createDisplay(item: WatchItem | null, errorCode?: WatchErrorCode): Watc
   return {kind: snapshot === undefined ? 'finish_setup' : 'empty'};
 }
 
-function addListener(listeners: Set<() => void>, listener: () => void): Unsubscribe {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 /** The watch app without its views. */
-export function createFakeWatch(options: {storage?: FakeWatchStorage} = {}): FakeWatch {
+export function createFakeWatch(options: {storage?: KeystoreStorage} = {}): FakeWatch {
   const {storage = new Map<string, string>()} = options;
-  const displayListeners = new Set<() => void>();
-  const launchListeners = new Set<() => void>();
+  const displayChanges = createEmitter();
+  const launches = createEmitter();
   let hasPasscode = true;
   let storageFault: StorageFault | null = null;
   let display = readDisplay();
@@ -105,7 +96,7 @@ export function createFakeWatch(options: {storage?: FakeWatchStorage} = {}): Fak
 
   function setDisplay(newDisplay: WatchDisplay): void {
     display = newDisplay;
-    displayListeners.forEach(listener => listener());
+    displayChanges.emit();
   }
 
   function reportError(errorCode: WatchErrorCode, item: WatchItem | null = null): WatchMessage {
@@ -151,14 +142,14 @@ export function createFakeWatch(options: {storage?: FakeWatchStorage} = {}): Fak
 
   function launchApp(): void {
     setDisplay(readDisplay());
-    launchListeners.forEach(listener => listener());
+    launches.emit();
   }
 
   return {
     receiveMessage,
     getDisplay: () => display,
-    subscribe: listener => addListener(displayListeners, listener),
-    subscribeToLaunch: listener => addListener(launchListeners, listener),
+    subscribe: displayChanges.subscribe,
+    subscribeToLaunch: launches.subscribe,
     reset() {
       storage.delete(ITEM_NAME);
       launchApp();

@@ -26,7 +26,6 @@ export type Delivery = {
 };
 
 export type FakeWatchLink = WatchLink & {
-  getControls: () => FakeWatchLinkControls;
   setPaired: (isPaired: boolean) => void;
   /** A newly installed app receives nothing until `openWatchApp`. */
   setAppInstalled: (isAppInstalled: boolean) => void;
@@ -199,7 +198,6 @@ export function createFakeWatchLink(
       const isWithinLimit = JSON.stringify(message).length <= MAX_MESSAGE_BYTE_COUNT;
       if (isActivated && isReachable() && isWithinLimit) enqueueDelivery('message', message);
     },
-    getControls: () => controls,
     setPaired: isPaired => updateControls({isPaired}),
     setAppInstalled: isAppInstalled => updateControls({isAppInstalled}),
     setInRange: isInRange => updateControls({isInRange}),

@@ -2,8 +2,6 @@ import type {Brand} from './brand';
 import {BRAND_INDEX_BY_KEY, BRANDS} from './brands.generated';
 import {getBrandKey} from './getBrandKey';
 
-export type {Brand};
-
 /** A workspace or note after the name: "Slack (Acme)", "GitHub - work", "AWS: production". */
 const QUALIFIER = /(?:[([]|\s[-–—|]\s|:\s).*$/;
 /** A last word that names no other service: "Nintendo Account", "Unity ID". */
