@@ -169,7 +169,8 @@ describe('CSV', () => {
 
 describe('URI lists', () => {
   test.each([
-    ['other text after a URI is rejected', `${URI}\nGEZDGNBV`, ['valid', 'not_otp_uri']],
+    ['other text after a URI is rejected', `${URI}\nMy work codes`, ['valid', 'not_otp_uri']],
+    ['a wrapped URI is rejected', `${URI}\nGEZDGNBV`, ['malformed_payload', 'not_otp_uri']],
     ['a damaged first URI is not a title', `${URI.slice(1)}\n${URI}`, ['not_otp_uri', 'valid']],
     ['a first Steam URI is not a title', `steam://AAAA\n${URI}`, ['unsupported_type', 'valid']],
     ['concatenated files give both entries', `${URI}&issuer=Example${URI}`, ['valid', 'valid']],

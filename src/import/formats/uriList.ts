@@ -13,6 +13,8 @@ const LINE_WITH_URI = /^[ \t]*"?(?:apple-)?otpauth(?:-migration)?:\/\//im;
 const NON_EMPTY_LINE = /[^\n]+/g;
 /** What distinguishes a damaged or unsupported first URI from a title line. */
 const URI_FRAGMENT = /otpauth(?:-migration)?:|steam:\/\/|[?&](?:secret|data)=/i;
+/** One word without a scheme: what follows a line break inside a URI. */
+const URI_REMAINDER = /^(?!.*:\/\/)\S+$/;
 const BLANK_OR_COMMENT = /^(?:$|#)/;
 
 /** The `codeDisplay` parameter of Ente Auth. */
@@ -54,14 +56,20 @@ export function isUriList(text: string): boolean {
 export function readUriList(text: string): EntryInput[] {
   const inputs: PositionedInput[] = [];
   let isInTitle = true;
+  let lastUriInputs: PositionedInput[] = [];
   for (const [match] of text.matchAll(NON_EMPTY_LINE)) {
     const line = removeQuotes(match.trim());
     if (BLANK_OR_COMMENT.test(line) || (isInTitle && !URI_FRAGMENT.test(line))) {
       continue;
     }
     isInTitle = false;
+    if (URI_REMAINDER.test(line)) {
+      // The first part of a wrapped URI can look valid with a truncated secret or no `digits`.
+      lastUriInputs.forEach(input => (input.rejection ??= 'malformed_payload'));
+    }
     for (const uriText of splitOtpUris(line)) {
-      readUri(uriText).forEach(input => inputs.push(input));
+      lastUriInputs = readUri(uriText);
+      lastUriInputs.forEach(input => inputs.push(input));
       assertEntryCount(inputs.length);
     }
   }

@@ -1,5 +1,5 @@
 import type {ExportFileError, UnsupportedVariant} from '../../import/exportFileError';
-import {MAX_ENTRY_COUNT, MAX_FILE_BYTE_COUNT, MAX_LINE_COUNT} from '../../import/limits';
+import {MAX_ENTRY_COUNT, MAX_FILE_BYTE_COUNT} from '../../import/limits';
 
 type Description = {title: string; message: string};
 
@@ -40,7 +40,7 @@ export function describeFileError(error: ExportFileError | 'unreadable'): Descri
     case 'file_too_large':
       return {
         title: 'This file is too large',
-        message: `The limit is ${MAX_FILE_BYTE_COUNT / 1024 / 1024} MB or ${MAX_LINE_COUNT.toLocaleString()} lines. Export fewer items, or leave out icons and attachments.`,
+        message: `It is over ${MAX_FILE_BYTE_COUNT / 1024 / 1024} MB, or has far more items than any export. Export fewer items, or leave out icons and attachments.`,
       };
     case 'too_many_entries':
       return {
