@@ -14,7 +14,7 @@ function Photos({draft}: {draft: PhotosDraft}) {
   useAnnouncement(title);
   return (
     <Screen>
-      <BackHeader title="Import from photos" backTitle="Cancel" />
+      <BackHeader title="Photos" backTitle="Cancel" />
       <ScreenBody>
         <StatusView icon={Images} title={title} message="Your images never leave this phone.">
           <ProgressBar

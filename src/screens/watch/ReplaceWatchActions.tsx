@@ -30,7 +30,7 @@ export function ReplaceWatchActions({status, onKeep}: Props) {
         <Sheet onClose={closeSheet}>
           <Confirmation
             title="Replace the watch’s accounts?"
-            message={`The watch erases its ${formatCount(status.accountCount, 'account')} and takes the ${phoneAccountCount} on this phone. This can’t be undone.`}
+            message={`The watch erases its ${formatCount(status.accountCount, 'account')} and takes this phone’s list, which has ${formatCount(phoneAccountCount, 'account')}. This can’t be undone.`}
             confirm={{title: 'Replace accounts', onPress: replaceAccounts}}
             cancel={{title: 'Cancel', onPress: closeSheet}}
           />
