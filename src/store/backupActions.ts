@@ -3,6 +3,7 @@ import {readBackupState, writeBackupState, type BackupState} from '../backup/bac
 import {createBackupFile} from '../backup/createBackupFile';
 import type {ActionContext} from './actionContext';
 import type {BackupDraft} from './draft';
+import {getIsoTime} from './getIsoTime';
 import {setState, showToast} from './state';
 
 const getIds = (accounts: readonly Account[]) => accounts.map(account => account.id);
@@ -19,7 +20,7 @@ export function createBackupActions({services, state, drafts, vault}: ActionCont
 
   /** Resolves with the step that the form shows afterwards. */
   async function saveFile(bytes: Uint8Array, accountIds: string[]): Promise<BackupDraft['step']> {
-    const savedAt = new Date(clock.getTimeMs()).toISOString();
+    const savedAt = getIsoTime(clock);
     const name = `watch-2fa-backup-${savedAt.slice(0, 10)}.json`;
     const result = await files.saveFile(name, bytes).catch(() => 'failed' as const);
     if (result === 'saved') {

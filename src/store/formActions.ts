@@ -4,9 +4,11 @@ import {createUuid} from '../accounts/uuid';
 import {normalizeNames} from '../accounts/validateAccount';
 import type {RejectionReason} from '../import/importEntry';
 import {parseScannedText} from '../import/parseScannedText';
-import {addScan, EMPTY_COLLECTION, getSingleLinkEntry} from '../import/review/importCollection';
+import {EMPTY_COLLECTION, getSingleLinkEntry} from '../import/review/importCollection';
 import type {ActionContext} from './actionContext';
+import {createScanDraft} from './createScanDraft';
 import type {AccountDraft, EditDraft} from './draft';
+import {getIsoTime} from './getIsoTime';
 import {saveNewAccounts, type SaveResult} from './saveNewAccounts';
 import {showToast} from './state';
 
@@ -37,10 +39,7 @@ export function createFormActions(context: ActionContext) {
       drafts.setDraft(
         entry
           ? {...draft, form: createForm(entry)}
-          : {
-              kind: 'review',
-              collection: addScan(EMPTY_COLLECTION, text, scan, services.getRandomBytes),
-            },
+          : createScanDraft(EMPTY_COLLECTION, text, scan, services.getRandomBytes),
       );
       return null;
     },
@@ -65,7 +64,7 @@ export function createFormActions(context: ActionContext) {
     },
 
     async saveNames(draft: EditDraft): Promise<SaveResult> {
-      const updatedAt = new Date(services.clock.getTimeMs()).toISOString();
+      const updatedAt = getIsoTime(services.clock);
       const {status} = await vault.commitAccounts(accounts =>
         accounts.map(account =>
           account.id === draft.account.id

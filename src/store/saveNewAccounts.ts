@@ -1,6 +1,7 @@
 import {appendAccounts, type NewAccount} from '../accounts/appendAccounts';
 import type {ActionContext} from './actionContext';
 import type {Draft} from './draft';
+import {getIsoTime} from './getIsoTime';
 import {setState, showToast} from './state';
 
 export type SaveResult = 'saved' | 'failed';
@@ -12,7 +13,7 @@ export async function saveNewAccounts(
   newAccounts: readonly NewAccount[],
   successMessage: string,
 ): Promise<SaveResult> {
-  const createdAt = new Date(services.clock.getTimeMs()).toISOString();
+  const createdAt = getIsoTime(services.clock);
   const {status} = await vault.commitAccounts<'limit_exceeded'>(accounts =>
     appendAccounts(accounts, newAccounts, createdAt),
   );
