@@ -1,24 +1,29 @@
 import {join} from 'node:path';
 import {startPreviewServer, type PreviewOptions} from './preview';
-import {lockTour, watchTour} from './screenshots/deviceTours';
-import {difficultNamesTour, formTour, listTour, settingsTour} from './screenshots/everydayTours';
-import {cameraTour, fileTour, photosTour} from './screenshots/importTours';
-import {TOUR_TIME_MS} from './screenshots/tour';
+import {lockScenario, watchScenario} from './screenshots/deviceScenarios';
+import {
+  difficultNamesScenario,
+  formScenario,
+  listScenario,
+  settingsScenario,
+} from './screenshots/accountScenarios';
+import {cameraScenario, fileScenario, photosScenario} from './screenshots/importScenarios';
+import {SCENARIO_TIME_MS} from './screenshots/scenario';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../build/screenshots');
 /** Longer than the entrance of a sheet or toast. */
 const ANIMATION_DURATION_MS = 300;
 
-const TOURS = [
-  listTour,
-  difficultNamesTour,
-  formTour,
-  settingsTour,
-  cameraTour,
-  photosTour,
-  fileTour,
-  lockTour,
-  watchTour,
+const SCENARIOS = [
+  listScenario,
+  difficultNamesScenario,
+  formScenario,
+  settingsScenario,
+  cameraScenario,
+  photosScenario,
+  fileScenario,
+  lockScenario,
+  watchScenario,
 ];
 
 const VARIANTS: Record<string, Omit<PreviewOptions, 'timeMs'>> = {
@@ -42,9 +47,9 @@ async function captureScreenshots(variantNames: string[]): Promise<void> {
   const server = await startPreviewServer();
   try {
     for (const [variantName, options] of variants) {
-      for (const runTour of TOURS) {
-        const preview = await server.openPreview({...options, timeMs: TOUR_TIME_MS});
-        await runTour(preview, async (name, expectedText) => {
+      for (const runScenario of SCENARIOS) {
+        const preview = await server.openPreview({...options, timeMs: SCENARIO_TIME_MS});
+        await runScenario(preview, async (name, expectedText) => {
           await preview.waitForText(expectedText);
           await preview.page.waitForTimeout(ANIMATION_DURATION_MS);
           const path = join(OUTPUT_DIRECTORY, variantName, `${name}.png`);

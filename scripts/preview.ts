@@ -52,12 +52,12 @@ function createPreview(page: Page) {
       page.getByRole('combobox', {name: label, exact: true}).selectOption(value),
     toggleControl: (label: string) => page.getByRole('checkbox', {name: label}).click(),
     /** Presses each button of the app in turn. A string matches the start of the name. */
-    async press(...names: string[]): Promise<void> {
+    async pressButtons(...names: string[]): Promise<void> {
       for (const name of names) {
         await getButton(new RegExp(`^${name}`)).click();
       }
     },
-    type: (label: string, text: string) =>
+    typeText: (label: string, text: string) =>
       phone.getByRole('textbox', {name: label, exact: true}).fill(text),
     waitForText: (text: string | RegExp) =>
       phone.getByText(text).filter({visible: true}).first().waitFor(),

@@ -47,7 +47,7 @@ export function hasErrors(errors: FormErrors): boolean {
   return Object.keys(errors).length > 0;
 }
 
-/** Keeps the errors worth showing before Save: those that typing on would not resolve. */
+/** Keeps the errors worth showing before Save: those that further input would not resolve. */
 export function getTypingErrors({issuer, label, secret}: FormErrors): FormErrors {
   return {
     issuer,

@@ -1,7 +1,7 @@
 import {createFakeAppState} from '../../test/fakes/fakeAppState';
 import {createLockController} from './lockController';
 
-const PENDING = () => new Promise(() => undefined);
+const createPendingPromise = () => new Promise(() => undefined);
 const isTrue = result => result;
 
 function startUnlocked(platform) {
@@ -16,7 +16,7 @@ function startUnlocked(platform) {
 }
 
 /** Returns an operation that reports `status` and resolves before the app is active again. */
-const resolveIn = (status, setStatus) => async () => {
+const createPromptOperation = (status, setStatus) => async () => {
   setStatus(status);
   return true;
 };
@@ -32,7 +32,7 @@ test('no prompt opens unless the app is active', async () => {
 
 test('a lock discards a result that is waiting for active, without waiting itself', async () => {
   const {controller, setStatus} = startUnlocked('ios');
-  const result = controller.runAuthentication(resolveIn('inactive', setStatus), isTrue);
+  const result = controller.runAuthentication(createPromptOperation('inactive', setStatus), isTrue);
   await Promise.resolve();
 
   setStatus('background');
@@ -42,7 +42,10 @@ test('a lock discards a result that is waiting for active, without waiting itsel
 
 test("background after Android's credential screen has closed discards its result", async () => {
   const {controller, setStatus} = startUnlocked('android');
-  const result = controller.runAuthentication(resolveIn('background', setStatus), isTrue);
+  const result = controller.runAuthentication(
+    createPromptOperation('background', setStatus),
+    isTrue,
+  );
   await new Promise(setImmediate);
 
   setStatus('active');
@@ -53,7 +56,7 @@ test("background after Android's credential screen has closed discards its resul
 
 test('a prompt from before a lock does not exempt a later inactive', () => {
   const {controller, setStatus, onLock} = startUnlocked('ios');
-  void controller.runAuthentication(PENDING, isTrue);
+  void controller.runAuthentication(createPendingPromise, isTrue);
   setStatus('background');
   setStatus('active');
 
@@ -64,7 +67,7 @@ test('a prompt from before a lock does not exempt a later inactive', () => {
 
 test.each(['ios', 'android'])('background during a permission dialog locks on %s', platform => {
   const {controller, setStatus, onLock} = startUnlocked(platform);
-  void controller.runPermissionRequest(PENDING);
+  void controller.runPermissionRequest(createPendingPromise);
 
   setStatus('background');
 
@@ -74,7 +77,9 @@ test.each(['ios', 'android'])('background during a permission dialog locks on %s
 test('a permission result waits until the app is active', async () => {
   const {controller, setStatus} = startUnlocked('ios');
   const onResult = jest.fn();
-  const request = controller.runPermissionRequest(resolveIn('inactive', setStatus)).then(onResult);
+  const request = controller
+    .runPermissionRequest(createPromptOperation('inactive', setStatus))
+    .then(onResult);
   await new Promise(setImmediate);
   expect(onResult).not.toHaveBeenCalled();
 

@@ -10,13 +10,13 @@ export type DraftStore = {
   setDraft: (draft: Draft | null) => void;
   /** For the end of asynchronous work: does nothing if the user has left or changed `expected`. */
   replaceDraft: (expected: Draft, next: Draft) => boolean;
-  /** Closes the draft of a finished save, also if the user typed on during the commit. */
+  /** Closes the draft of a finished save, also if the user edited it during the commit. */
   closeSavedDraft: (saved: Draft) => void;
   handleLock: () => void;
   handleUnlock: () => void;
 };
 
-/** Holds the one draft, and discards it after `DRAFT_TIMEOUT_MS` behind the lock. */
+/** Holds the one draft, and discards it once the app has been locked for `DRAFT_TIMEOUT_MS`. */
 export function createDraftStore(state: State, clock: Clock): DraftStore {
   let timeout: {startTimeMs: number; timer: ReturnType<typeof setTimeout>} | null = null;
 

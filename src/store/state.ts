@@ -24,7 +24,7 @@ export type State = {
   draft: Draft | null;
   /** An account that was just added, until the list has scrolled to it. */
   addedAccountId: string | null;
-  /** Where the last import's secrets still lie unencrypted, until the user dismisses the note. */
+  /** Where the last import's secrets remain unencrypted, until the user dismisses the note. */
   plaintextSource: PlaintextSource | null;
   toast: Toast | null;
   /** The height of the list's reminder, which a toast must not cover. */
@@ -62,7 +62,7 @@ export function createState(isAppActive: boolean): State {
   });
 }
 
-/** A toast raised while locked, as Android is behind its pickers, appears after the unlock. */
+/** A toast raised while locked, as during an Android picker, appears after the unlock. */
 export function showToast(state: State, toast: Toast): void {
   setState(state, {toast});
 }

@@ -89,7 +89,7 @@ test('the time is read again after a prompt during which timers were suspended',
   expect(state.unixSeconds).toBe(90);
 });
 
-describe('behind the lock', () => {
+describe('while locked', () => {
   test('a draft is released after 5 minutes without an unlock', async () => {
     const {store, state, appState} = await startStore();
     store.forms.openManualEntry();

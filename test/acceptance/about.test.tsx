@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {version} from '../../package.json';
-import {advanceTime, launchApp, press} from './renderApp';
+import {advanceTime, launchApp, pressButton} from './renderApp';
 
 beforeEach(async () => {
   await launchApp();
-  await press('Settings');
-  await press('About');
+  await pressButton('Settings');
+  await pressButton('About');
 });
 
 test.each(['This app makes no network requests.', `Version ${version}`, /^MIT License/])(
@@ -22,8 +22,8 @@ test('shows the current UTC time', async () => {
 });
 
 test('leads to the text of each third-party licence', async () => {
-  await press('Third-party licences');
-  await press('valtio');
+  await pressButton('Third-party licences');
+  await pressButton('valtio');
 
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
 });

@@ -7,15 +7,15 @@ import {
   getRowLabels,
   launchApp,
   openRowMenu,
-  perform,
-  press,
+  runAction,
+  pressButton,
   relaunchApp,
   runRowAction,
   typeText,
 } from './renderApp';
 
 const accounts = [createAccount()];
-const tapRow = label => perform(() => fireEvent.press(getRow(label)));
+const tapRow = label => runAction(() => fireEvent.press(getRow(label)));
 const failWrites = ({keystore}) => keystore.setFault(step => step.operation === 'writeItem');
 
 describe('a row', () => {
@@ -140,7 +140,7 @@ describe('search', () => {
     await typeText('Search', 'missing');
     expect(screen.getByText('No account matches “missing”.')).toBeOnTheScreen();
 
-    await press('Show all accounts');
+    await pressButton('Show all accounts');
 
     expect(getRowLabels()).toEqual(['amy@test']);
   });
@@ -156,13 +156,13 @@ describe('search', () => {
 
 describe('the order', () => {
   const dropRow = (from, to) =>
-    perform(() => fireEvent(screen.getByTestId('account-list'), 'reorder', {from, to}));
+    runAction(() => fireEvent(screen.getByTestId('account-list'), 'reorder', {from, to}));
 
   test('a pinned account moves to the top', async () => {
     await launchApp({accounts: createAccounts(3)});
 
     await openRowMenu('user2@test');
-    await press('Pin');
+    await pressButton('Pin');
 
     expect(getRowLabels()).toEqual(['user2@test', 'user0@test', 'user1@test']);
   });
@@ -209,7 +209,7 @@ describe('Delete', () => {
     await launchApp({accounts});
     await runRowAction('amy@test', 'delete');
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(getRowLabels()).toEqual(['amy@test']);
   });
@@ -218,7 +218,7 @@ describe('Delete', () => {
     failWrites(await launchApp({accounts}));
     await runRowAction('amy@test', 'delete');
 
-    await press('Delete');
+    await pressButton('Delete');
 
     expect(getRowLabels()).toEqual(['amy@test']);
   });

@@ -8,7 +8,7 @@ import {
   launchApp,
   leaveAndReturn,
   PLATFORMS,
-  press,
+  pressButton,
   provideFile,
   relaunchApp,
   typeText,
@@ -22,24 +22,24 @@ async function openBackupForm({saveFile = async () => 'saved', ...options} = {})
   const device = await launchApp({accounts: createAccounts(2), ...options});
   const saveDialog = jest.fn(saveFile);
   device.pickers.setUser({saveFile: saveDialog});
-  await press('Settings');
-  await press('Save a backup');
+  await pressButton('Settings');
+  await pressButton('Save a backup');
   return {...device, saveDialog};
 }
 
 async function submitPasswords(password = PASSWORD, confirmation = password) {
   await typeText('Password', password);
   await typeText('Repeat password', confirmation);
-  await press('Save backup');
+  await pressButton('Save backup');
 }
 
 describe.each(PLATFORMS)('a backup on %s', platform => {
   test('needs another authentication', async () => {
     const {authenticator} = await launchApp({platform, accounts: createAccounts(1)});
-    await press('Settings');
+    await pressButton('Settings');
     authenticator.setOutcome('cancel');
 
-    await press('Save a backup');
+    await pressButton('Save a backup');
 
     expect(authenticator.getPromptCount()).toBe(2);
     expect(screen.queryByLabelText('Password')).toBeNull();
@@ -74,11 +74,11 @@ describe.each(PLATFORMS)('a backup on %s', platform => {
     device.keystore.setPasscode();
     await leaveAndReturn(device, 600_000);
 
-    await press('Restore a backup');
-    await press('Delete and restore');
+    await pressButton('Restore a backup');
+    await pressButton('Delete and restore');
     await typeText('Password', PASSWORD);
-    await press('Unlock file');
-    await press('Import 3');
+    await pressButton('Unlock file');
+    await pressButton('Import 3');
 
     expect(getRowLabels()).toEqual(['user1@test', 'user2@test', 'user0@test']);
     expect(getRow('user1@test').props.accessibilityActions).toContainEqual({
@@ -123,9 +123,9 @@ test('Settings shows the date and the accounts added since', async () => {
   await submitPasswords();
   await relaunchApp(device);
   await fillManualEntry({secret: RFC_SECRET_BASE32});
-  await press('Save');
+  await pressButton('Save');
 
-  await press('Settings');
+  await pressButton('Settings');
 
   expect(screen.getByText(/^Last backup: .*2027.* 1 account added since$/)).toBeOnTheScreen();
 });
@@ -142,7 +142,7 @@ describe('the reminder on the list', () => {
 
   test('stays dismissed after a relaunch', async () => {
     const device = await launchApp({accounts: createAccounts(2)});
-    await press('Dismiss reminder');
+    await pressButton('Dismiss reminder');
 
     await relaunchApp(device);
 
@@ -151,10 +151,10 @@ describe('the reminder on the list', () => {
 
   test('returns with the next account', async () => {
     await launchApp({accounts: createAccounts(2)});
-    await press('Dismiss reminder');
+    await pressButton('Dismiss reminder');
 
     await fillManualEntry({secret: RFC_SECRET_BASE32});
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByText(/^3 accounts are in no backup/)).toBeOnTheScreen();
   });
@@ -165,7 +165,7 @@ test('the empty list leads to a restore', async () => {
   const chooseFile = jest.fn(async () => null);
   pickers.setUser({chooseFile});
 
-  await press('Restore or import a file');
+  await pressButton('Restore or import a file');
 
   expect(chooseFile).toHaveBeenCalledTimes(1);
 });

@@ -11,9 +11,9 @@ import {
   launchApp,
   leaveAndReturn,
   openAddOption,
-  perform,
+  runAction,
   PLATFORMS,
-  press,
+  pressButton,
   provideFile,
   renderApp,
   typeText,
@@ -34,14 +34,14 @@ async function importFile(bytes, {deriveKey = nodeDeriveKey, ...options} = {}) {
 
 async function enterPassword(password) {
   await typeText('Password', password);
-  await press('Unlock file');
+  await pressButton('Unlock file');
 }
 
 describe.each(PLATFORMS)('a file on %s', platform => {
   test('that is plain is imported, with a reminder to delete it', async () => {
     await importFile(readFixture('aegis.json'), {platform});
 
-    await press('Import 2');
+    await pressButton('Import 2');
 
     expect(getRowLabels()).toEqual(['amy@example.com', 'zoë']);
     expect(screen.getByText(/^The file you imported isn’t encrypted/)).toBeOnTheScreen();
@@ -51,7 +51,7 @@ describe.each(PLATFORMS)('a file on %s', platform => {
     await importFile(readFixture('2fas-encrypted.2fas'), {platform});
 
     await enterPassword(FIXTURE_PASSWORD);
-    await press('Import 2');
+    await pressButton('Import 2');
 
     expect(getRowLabels()).toHaveLength(2);
     expect(screen.queryByText(/isn’t encrypted/)).toBeNull();
@@ -71,7 +71,7 @@ test('accounts from an encrypted file need no backup reminder', async () => {
   await importFile(readFixture('2fas-encrypted.2fas'));
   await enterPassword(FIXTURE_PASSWORD);
 
-  await press('Import 2');
+  await pressButton('Import 2');
 
   expect(getRowLabels()).toHaveLength(2);
   expect(screen.queryByText(/in no backup/)).toBeNull();
@@ -93,8 +93,8 @@ test('Cancel during key derivation returns to the password and drops the result'
   await importFile(readFixture('2fas-encrypted.2fas'), {deriveKey});
   await enterPassword(FIXTURE_PASSWORD);
 
-  await press('Cancel');
-  await perform(derivation.resolve);
+  await pressButton('Cancel');
+  await runAction(derivation.resolve);
 
   expect(getFieldValue('Password')).toBe(FIXTURE_PASSWORD);
 });

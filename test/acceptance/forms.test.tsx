@@ -10,7 +10,7 @@ import {
   leaveAndReturn,
   openAddOption,
   openRowMenu,
-  press,
+  pressButton,
   pressRadio,
   queryRenderedCodes,
   relaunchApp,
@@ -25,7 +25,7 @@ describe('manual entry', () => {
     const device = await launchApp();
     await fillManualEntry({secret: 'gezd gnbv gy3t qojq gezd gnbv gy3t qojq'});
 
-    await press('Save');
+    await pressButton('Save');
     await relaunchApp(device);
 
     expect(getRow('amy@test')).toHaveAccessibleName('Example, amy@test, 2 8 7 0 8 2');
@@ -39,7 +39,7 @@ describe('manual entry', () => {
     await pressRadio('Period 60 s');
     await pressRadio('Algorithm SHA256');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByText('4611 9246')).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ describe('manual entry', () => {
     await launchApp();
     await fillManualEntry(values);
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
@@ -90,7 +90,7 @@ describe('manual entry', () => {
     await fillManualEntry({secret});
     keystore.setFault(step => step.operation === 'writeItem');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(getFieldValue('Secret')).toBe(secret);
@@ -100,10 +100,10 @@ describe('manual entry', () => {
     const {keystore} = await launchApp();
     await fillManualEntry({secret});
     keystore.setFault(step => step.operation === 'writeItem' && step.phase === 'end');
-    await press('Save');
+    await pressButton('Save');
     keystore.setFault(null);
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(getRowLabels()).toEqual(['amy@test']);
   });
@@ -112,7 +112,7 @@ describe('manual entry', () => {
     const device = await launchApp();
     await fillManualEntry({secret});
     const finishWrite = device.holdKeystore('writeItem');
-    await press('Save');
+    await pressButton('Save');
 
     await typeText('Label', 'amy@test2');
     await finishWrite();
@@ -124,7 +124,7 @@ describe('manual entry', () => {
     await launchApp();
     await openAddOption('Enter manually');
 
-    await press('Back');
+    await pressButton('Back');
 
     expect(screen.getByText('Scan QR')).toBeOnTheScreen();
   });
@@ -133,8 +133,8 @@ describe('manual entry', () => {
     await launchApp();
     await fillManualEntry({secret});
 
-    await press('Back');
-    await press('Keep editing');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(getFieldValue('Secret')).toBe(secret);
   });
@@ -143,8 +143,8 @@ describe('manual entry', () => {
     const device = await launchApp();
     await fillManualEntry({secret});
 
-    await press('Back');
-    await press('Discard');
+    await pressButton('Back');
+    await pressButton('Discard');
     await leaveAndReturn(device);
 
     expect(screen.getByText('No accounts yet')).toBeOnTheScreen();
@@ -154,7 +154,7 @@ describe('manual entry', () => {
     const device = await launchApp();
     await openAddOption('Enter manually');
 
-    await press('Back');
+    await pressButton('Back');
     await leaveAndReturn(device);
 
     expect(screen.getByText('No accounts yet')).toBeOnTheScreen();
@@ -216,7 +216,7 @@ describe('Edit', () => {
   async function openEdit() {
     const device = await launchApp({accounts});
     await openRowMenu('amy@test');
-    await press('Edit');
+    await pressButton('Edit');
     return device;
   }
 
@@ -225,7 +225,7 @@ describe('Edit', () => {
 
     await typeText('Issuer', ' Work ');
     await typeText('Label', 'ben@test');
-    await press('Save');
+    await pressButton('Save');
 
     expect(getRow('ben@test')).toHaveAccessibleName('Work, ben@test, 2 8 7 0 8 2');
   });
@@ -240,7 +240,7 @@ describe('Edit', () => {
     await openEdit();
 
     await typeText('Label', '');
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Enter a label/);
   });
@@ -248,8 +248,8 @@ describe('Edit', () => {
   test('Delete returns to the list without the account', async () => {
     await openEdit();
 
-    await press('Delete');
-    await press('Delete');
+    await pressButton('Delete');
+    await pressButton('Delete');
 
     expect(screen.getByText('No accounts yet')).toBeOnTheScreen();
   });

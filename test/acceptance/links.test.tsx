@@ -7,9 +7,9 @@ import {
   fillManualEntry,
   getFieldValue,
   launchApp,
-  perform,
+  runAction,
   PLATFORMS,
-  press,
+  pressButton,
   queryRenderedCodes,
   relaunchApp,
   renderApp,
@@ -31,11 +31,11 @@ describe.each(PLATFORMS)('a link on %s', platform => {
 
   test('waits for the unlock', async () => {
     const device = await launchApp({platform, authenticationOutcome: 'cancel'});
-    await perform(() => device.openLink(LINK));
+    await runAction(() => device.openLink(LINK));
     expect(queryRenderedCodes()).toEqual([]);
     device.authenticator.setOutcome('biometry');
 
-    await press('Unlock');
+    await pressButton('Unlock');
 
     expect(getFieldValue('Label')).toBe('amy@test');
   });
@@ -43,11 +43,11 @@ describe.each(PLATFORMS)('a link on %s', platform => {
   test('that arrives after an hour in the background is kept', async () => {
     const device = await launchApp({platform});
     await fillManualEntry({secret: 'GEZD'});
-    await perform(device.appState.leaveApp);
+    await runAction(device.appState.leaveApp);
     jest.setSystemTime(Date.now() + 3_600_000);
 
-    await perform(() => device.openLink(LINK));
-    await perform(() => device.appState.setStatus('active'));
+    await runAction(() => device.openLink(LINK));
+    await runAction(() => device.appState.setStatus('active'));
 
     expect(screen.getByText('Confirm account')).toBeOnTheScreen();
   });
@@ -55,7 +55,7 @@ describe.each(PLATFORMS)('a link on %s', platform => {
 
 test('a link stores nothing before Save', async () => {
   const device = await launchApp();
-  await perform(() => device.openLink(LINK));
+  await runAction(() => device.openLink(LINK));
 
   await relaunchApp(device);
 
@@ -65,7 +65,7 @@ test('a link stores nothing before Save', async () => {
 test('a Google export link goes to the review', async () => {
   const device = await launchApp();
 
-  await perform(() => device.openLink(encodeMigrationUri(createAccounts(1))));
+  await runAction(() => device.openLink(encodeMigrationUri(createAccounts(1))));
 
   expect(screen.getByRole('button', {name: 'Import 1'})).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('a Google export link goes to the review', async () => {
 test('an unsupported link shows its reason', async () => {
   const device = await launchApp();
 
-  await perform(() => device.openLink(encodeOtpauthUri(createAccount({digits: 7}))));
+  await runAction(() => device.openLink(encodeOtpauthUri(createAccount({digits: 7}))));
 
   expect(screen.getByText('Only 6- and 8-digit codes are supported')).toBeOnTheScreen();
 });
@@ -81,18 +81,18 @@ test('an unsupported link shows its reason', async () => {
 test('a second link does not displace an unsaved account', async () => {
   const device = await launchApp();
   const [first, second] = createAccounts(2).map(encodeOtpauthUri);
-  await perform(() => device.openLink(first));
+  await runAction(() => device.openLink(first));
 
-  await perform(() => device.openLink(second));
+  await runAction(() => device.openLink(second));
 
   expect(screen.getByRole('button', {name: 'Import 2'})).toBeOnTheScreen();
 });
 
 test('the same link twice stays on Confirm', async () => {
   const device = await launchApp();
-  await perform(() => device.openLink(LINK));
+  await runAction(() => device.openLink(LINK));
 
-  await perform(() => device.openLink(LINK));
+  await runAction(() => device.openLink(LINK));
 
   expect(screen.getByText('Confirm account')).toBeOnTheScreen();
 });
@@ -101,7 +101,7 @@ test("a link's parameters replace those of the same key typed by hand", async ()
   const device = await launchApp();
   await fillManualEntry({secret: RFC_SECRET_BASE32});
 
-  await perform(() => device.openLink(encodeOtpauthUri(createAccount({digits: 8}))));
+  await runAction(() => device.openLink(encodeOtpauthUri(createAccount({digits: 8}))));
 
   expect(screen.getByText('9428 7082')).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ test('an unsupported link keeps an unfinished form', async () => {
   const device = await launchApp();
   await fillManualEntry({secret: 'GEZD'});
 
-  await perform(() => device.openLink(encodeOtpauthUri(createAccount({type: 'hotp'}))));
+  await runAction(() => device.openLink(encodeOtpauthUri(createAccount({type: 'hotp'}))));
 
   expect(getFieldValue('Secret')).toBe('GEZD');
   expect(screen.getByText('Counter-based codes not supported')).toBeOnTheScreen();
@@ -120,10 +120,10 @@ test('a link waits until an edit is saved', async () => {
   const device = await launchApp({accounts: createAccounts(1)});
   await runRowAction('user0@test', 'edit');
   await typeText('Label', 'renamed');
-  await perform(() => device.openLink(LINK));
+  await runAction(() => device.openLink(LINK));
   expect(getFieldValue('Label')).toBe('renamed');
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(getFieldValue('Label')).toBe('amy@test');
 });

@@ -8,9 +8,9 @@ import {
   getRowLabels,
   launchApp,
   leaveAndReturn,
-  perform,
+  runAction,
   PLATFORMS,
-  press,
+  pressButton,
   queryRenderedCodes,
   renderApp,
 } from './renderApp';
@@ -51,7 +51,7 @@ describe.each(PLATFORMS)('the lock on %s', platform => {
     const {authenticator} = await launchApp({platform, accounts, authenticationOutcome: 'cancel'});
     authenticator.setOutcome('biometry');
 
-    await press('Unlock');
+    await pressButton('Unlock');
 
     expect(getRowLabels()).toEqual(['amy@test']);
   });
@@ -74,8 +74,8 @@ describe.each(PLATFORMS)('the lock on %s', platform => {
 
   test('an authentication that finishes after the user left does not unlock later', async () => {
     const device = await launchApp({platform, accounts, authenticationOutcome: 'wait'});
-    await perform(device.appState.leaveApp);
-    await perform(() => device.authenticator.answerPrompt(true));
+    await runAction(device.appState.leaveApp);
+    await runAction(() => device.authenticator.answerPrompt(true));
     device.authenticator.setOutcome('cancel');
 
     await leaveAndReturn(device, MINUTE_MS);
@@ -87,7 +87,7 @@ describe.each(PLATFORMS)('the lock on %s', platform => {
     const device = await launchApp({platform});
     await fillManualEntry({secret: RFC_SECRET_BASE32});
 
-    await perform(device.appState.leaveApp);
+    await runAction(device.appState.leaveApp);
 
     expect(JSON.stringify(screen.toJSON())).not.toContain(RFC_SECRET_BASE32);
   });
@@ -134,7 +134,7 @@ describe.each(PLATFORMS)('the lock on %s', platform => {
 
   test('an unlock returns to the list from a screen without a draft', async () => {
     const device = await launchApp({platform, accounts});
-    await press('Settings');
+    await pressButton('Settings');
 
     await leaveAndReturn(device);
 
@@ -148,8 +148,8 @@ describe('a commit that is running when the app locks', () => {
     const device = await launchApp({watchControls: {isPaired: true}});
     const finishWrite = device.holdKeystore('writeItem');
     await fillManualEntry({secret: RFC_SECRET_BASE32});
-    await press('Save');
-    await perform(device.appState.leaveApp);
+    await pressButton('Save');
+    await runAction(device.appState.leaveApp);
     return {device, finishWrite};
   }
 
@@ -166,14 +166,14 @@ describe('a commit that is running when the app locks', () => {
     const {device, finishWrite} = await lockDuringSave();
     await finishWrite();
 
-    await perform(() => device.appState.setStatus('active'));
+    await runAction(() => device.appState.setStatus('active'));
 
     expect(getRowLabels()).toEqual(['amy@test']);
   });
 
   test('is in the list after an unlock that began before it finished', async () => {
     const {device, finishWrite} = await lockDuringSave();
-    await perform(() => device.appState.setStatus('active'));
+    await runAction(() => device.appState.setStatus('active'));
 
     await finishWrite();
 
@@ -190,10 +190,10 @@ test.each(PLATFORMS)(
     await renderApp(device);
     device.authenticator.setOutcome('cancel');
 
-    await perform(device.appState.leaveApp);
+    await runAction(device.appState.leaveApp);
     await finishRead();
     expect(queryRenderedCodes()).toEqual([]);
-    await perform(() => device.appState.setStatus('active'));
+    await runAction(() => device.appState.setStatus('active'));
 
     expect(queryRenderedCodes()).toEqual([]);
     expect(device.authenticator.getPromptCount()).toBe(2);
@@ -203,11 +203,11 @@ test.each(PLATFORMS)(
 test('a form survives the recreation of the Android activity', async () => {
   const device = await launchApp({platform: 'android'});
   await fillManualEntry({secret: 'GEZD'});
-  await perform(device.appState.leaveApp);
+  await runAction(device.appState.leaveApp);
 
   screen.unmount();
   await renderApp(device);
-  await perform(() => device.appState.setStatus('active'));
+  await runAction(() => device.appState.setStatus('active'));
 
   expect(getFieldValue('Secret')).toBe('GEZD');
 });
@@ -216,8 +216,8 @@ describe('inactive on iOS', () => {
   test('locks an unlocked app', async () => {
     const {appState, authenticator} = await launchApp({accounts});
 
-    await perform(() => appState.setStatus('inactive'));
-    await perform(() => appState.setStatus('active'));
+    await runAction(() => appState.setStatus('inactive'));
+    await runAction(() => appState.setStatus('active'));
 
     expect(authenticator.getPromptCount()).toBe(2);
   });
@@ -225,8 +225,8 @@ describe('inactive on iOS', () => {
   test('does not reopen a cancelled prompt', async () => {
     const {appState, authenticator} = await launchApp({accounts, authenticationOutcome: 'cancel'});
 
-    await perform(() => appState.setStatus('inactive'));
-    await perform(() => appState.setStatus('active'));
+    await runAction(() => appState.setStatus('inactive'));
+    await runAction(() => appState.setStatus('active'));
 
     expect(authenticator.getPromptCount()).toBe(1);
   });
@@ -237,18 +237,18 @@ describe('inactive on iOS', () => {
     await renderApp(device);
     expect(device.authenticator.getPromptCount()).toBe(0);
 
-    await perform(() => device.appState.setStatus('active'));
+    await runAction(() => device.appState.setStatus('active'));
 
     expect(getRowLabels()).toEqual(['amy@test']);
   });
 
   test('background during the prompt invalidates its result, however soon the user returns', async () => {
     const device = await launchApp({accounts, authenticationOutcome: 'wait'});
-    await perform(device.appState.leaveApp);
-    await perform(() => device.authenticator.answerPrompt(true));
+    await runAction(device.appState.leaveApp);
+    await runAction(() => device.authenticator.answerPrompt(true));
     device.authenticator.setOutcome('cancel');
 
-    await perform(() => device.appState.setStatus('active'));
+    await runAction(() => device.appState.setStatus('active'));
 
     expect(queryRenderedCodes()).toEqual([]);
   });
@@ -258,8 +258,8 @@ describe("Android's credential screen before a backup", () => {
   async function openCredentialScreen() {
     const device = await launchApp({platform: 'android', accounts});
     device.authenticator.setOutcome('wait');
-    await press('Settings');
-    await press('Save a backup');
+    await pressButton('Settings');
+    await pressButton('Save a backup');
     return device;
   }
 
@@ -272,7 +272,7 @@ describe("Android's credential screen before a backup", () => {
   test('leads to the form without another unlock', async () => {
     const {authenticator} = await openCredentialScreen();
 
-    await perform(() => authenticator.answerPrompt(true));
+    await runAction(() => authenticator.answerPrompt(true));
 
     expect(screen.getByLabelText('Repeat password')).toBeOnTheScreen();
     expect(authenticator.getPromptCount()).toBe(2);
@@ -280,9 +280,9 @@ describe("Android's credential screen before a backup", () => {
 
   test('drops the accounts at once when the user leaves it', async () => {
     const {appState, authenticator} = await openCredentialScreen();
-    await perform(appState.leaveApp);
+    await runAction(appState.leaveApp);
 
-    await perform(() => authenticator.answerPrompt(false));
+    await runAction(() => authenticator.answerPrompt(false));
 
     expect(queryRenderedCodes()).toEqual([]);
   });
@@ -290,7 +290,7 @@ describe("Android's credential screen before a backup", () => {
   test('locks the app when it is cancelled', async () => {
     const {authenticator} = await openCredentialScreen();
 
-    await perform(() => authenticator.answerPrompt(false));
+    await runAction(() => authenticator.answerPrompt(false));
 
     expect(screen.getByText('Unlock to view codes')).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import {
   launchApp,
   leaveAndReturn,
   PLATFORMS,
-  press,
+  pressButton,
   provideFile,
   provideImages,
   runRowAction,
@@ -28,7 +28,7 @@ function monitorNetwork() {
 /** Presses each button in turn; the last step must lead to a screen that shows `text`. */
 async function visitScreen(text, buttonNames) {
   for (const name of buttonNames) {
-    await press(name);
+    await pressButton(name);
   }
   expect(screen.getByText(text)).toBeOnTheScreen();
 }

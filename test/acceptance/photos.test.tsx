@@ -8,9 +8,9 @@ import {
   getRowLabels,
   launchApp,
   openAddOption,
-  perform,
+  runAction,
   PLATFORMS,
-  press,
+  pressButton,
   provideImages,
   renderApp,
   scanCode,
@@ -33,7 +33,7 @@ async function importSlowImages() {
     chooseImages: async () => [{decode: async () => []}, {decode: () => decoding.promise}],
   });
   await openAddOption('Import from photos');
-  return {device, finishDecoding: () => perform(() => decoding.resolve([LINKS[0]]))};
+  return {device, finishDecoding: () => runAction(() => decoding.resolve([LINKS[0]]))};
 }
 
 describe.each(PLATFORMS)('photos on %s', platform => {
@@ -65,7 +65,7 @@ describe.each(PLATFORMS)('photos on %s', platform => {
   test('an import ends with a reminder about the screenshots', async () => {
     await importImages([LINKS], {platform});
 
-    await press('Import 3');
+    await pressButton('Import 3');
 
     expect(screen.getByText(/^Your screenshots still hold these secrets/)).toBeOnTheScreen();
   });
@@ -86,10 +86,10 @@ test('a code that is scanned behind the open picker joins the review', async () 
   const choice = createDeferred();
   device.pickers.setUser({chooseImages: () => choice.promise});
   await openAddOption('Scan QR');
-  await press('Import from photos');
+  await pressButton('Import from photos');
   await scanCode(device, LINKS[0]);
 
-  await perform(() => choice.resolve([{decode: async () => [LINKS[1]]}]));
+  await runAction(() => choice.resolve([{decode: async () => [LINKS[1]]}]));
 
   expect(screen.getByRole('button', {name: 'Import 2'})).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ test('decoding shows its progress', async () => {
 test('Cancel during decoding opens no review and deletes the copies', async () => {
   const {device, finishDecoding} = await importSlowImages();
 
-  await press('Cancel');
+  await pressButton('Cancel');
   await finishDecoding();
 
   expect(screen.queryByText('Review import')).toBeNull();
@@ -145,8 +145,8 @@ describe('the review', () => {
   test('imports only the checked accounts', async () => {
     await importImages([LINKS]);
 
-    await perform(() => fireEvent.press(screen.getByRole('checkbox', {name: /user1@test/})));
-    await press('Import 2');
+    await runAction(() => fireEvent.press(screen.getByRole('checkbox', {name: /user1@test/})));
+    await pressButton('Import 2');
 
     expect(getRowLabels()).toEqual(['user0@test', 'user2@test']);
   });
@@ -154,8 +154,8 @@ describe('the review', () => {
   test('Select all imports a duplicate too', async () => {
     await importImages([[LINKS[0]]], {accounts: createAccounts(1)});
 
-    await press('Select all');
-    await press('Import 1');
+    await pressButton('Select all');
+    await pressButton('Import 1');
 
     expect(getRowLabels()).toEqual(['user0@test', 'user0@test']);
   });
@@ -171,7 +171,7 @@ describe('the review', () => {
     const {keystore} = await importImages([LINKS]);
     keystore.setFault(step => step.operation === 'writeItem');
 
-    await press('Import 3');
+    await pressButton('Import 3');
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getAllByRole('checkbox', {checked: true})).toHaveLength(3);

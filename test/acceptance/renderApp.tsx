@@ -26,7 +26,7 @@ afterEach(() => {
 });
 
 /** Runs `action`, then everything that is due without the clock advancing. */
-export async function perform(action = () => undefined) {
+export async function runAction(action = () => undefined) {
   await act(async () => {
     action();
   });
@@ -38,7 +38,7 @@ export async function perform(action = () => undefined) {
 
 export async function advanceTime(milliseconds) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
-  await perform();
+  await runAction();
 }
 
 /** Returns a function that delays every call of an operation until its own result is called. */
@@ -53,7 +53,7 @@ function createKeystoreHolder(keystore) {
   }
   return operation => {
     holds[operation] = createDeferred();
-    return () => perform(holds[operation].resolve);
+    return () => runAction(holds[operation].resolve);
   };
 }
 
@@ -69,7 +69,7 @@ export async function createDevice({accounts, platform = 'ios', ...options} = {}
 
 export async function renderApp(device) {
   render(<App services={device.services} />);
-  await perform();
+  await runAction();
   return device;
 }
 
@@ -85,23 +85,23 @@ export async function relaunchApp(device, options) {
 
 /** Leaves the app for `milliseconds`, during which no timer runs, and returns to it. */
 export async function leaveAndReturn(device, milliseconds = 0) {
-  await perform(device.appState.leaveApp);
+  await runAction(device.appState.leaveApp);
   jest.setSystemTime(Date.now() + milliseconds);
-  await perform(() => device.appState.setStatus('active'));
+  await runAction(() => device.appState.setStatus('active'));
 }
 
 /** Presses the topmost button whose name is, or contains a text that is, `name`. */
-export async function press(name) {
+export async function pressButton(name) {
   const button = screen.getAllByRole('button', {name}).at(-1);
-  await perform(() => fireEvent.press(button));
+  await runAction(() => fireEvent.press(button));
 }
 
 export async function pressRadio(name) {
-  await perform(() => fireEvent.press(screen.getByRole('radio', {name})));
+  await runAction(() => fireEvent.press(screen.getByRole('radio', {name})));
 }
 
 export async function typeText(label, text) {
-  await perform(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  await runAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export function getFieldValue(label) {
@@ -120,11 +120,13 @@ export function getRowLabels() {
 }
 
 export async function openRowMenu(label) {
-  await perform(() => fireEvent(getRow(label), 'longPress'));
+  await runAction(() => fireEvent(getRow(label), 'longPress'));
 }
 
 export async function runRowAction(label, actionName) {
-  await perform(() => fireEvent(getRow(label), 'accessibilityAction', {nativeEvent: {actionName}}));
+  await runAction(() =>
+    fireEvent(getRow(label), 'accessibilityAction', {nativeEvent: {actionName}}),
+  );
 }
 
 /** Finds codes in hidden views too. */
@@ -133,8 +135,8 @@ export function queryRenderedCodes() {
 }
 
 export async function openAddOption(title) {
-  await press('Add account');
-  await press(title);
+  await pressButton('Add account');
+  await pressButton(title);
 }
 
 export async function fillManualEntry({issuer = 'Example', label = 'amy@test', secret}) {
@@ -145,7 +147,7 @@ export async function fillManualEntry({issuer = 'Example', label = 'amy@test', s
 }
 
 export async function scanCode(device, text) {
-  await perform(() => device.camera.showCode(text));
+  await runAction(() => device.camera.showCode(text));
 }
 
 /** Each item of `images` is the image's QR texts, or `null` for an unreadable image. */

@@ -9,7 +9,7 @@ import {
   leaveAndReturn,
   openAddOption,
   PLATFORMS,
-  press,
+  pressButton,
   scanCode,
 } from './renderApp';
 
@@ -47,7 +47,7 @@ describe.each(PLATFORMS)('the camera permission on %s', platform => {
   test('once granted leads to the camera', async () => {
     await openScanner({platform, conditions: {permission: 'undetermined'}});
 
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByTestId('camera')).toBeOnTheScreen();
   });
@@ -56,7 +56,7 @@ describe.each(PLATFORMS)('the camera permission on %s', platform => {
     const conditions = {permission: 'undetermined', answerRequest: async () => 'denied'};
     const {camera} = await openScanner({platform, conditions});
 
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
     expect(camera.getRequestCount()).toBe(1);
@@ -66,7 +66,7 @@ describe.each(PLATFORMS)('the camera permission on %s', platform => {
 test('the permission dialog does not lock on iOS', async () => {
   const {authenticator} = await openScanner({conditions: {permission: 'undetermined'}});
 
-  await press('Continue');
+  await pressButton('Continue');
 
   expect(authenticator.getPromptCount()).toBe(1);
 });
@@ -76,7 +76,7 @@ test('a denied permission leads to the system settings', async () => {
   const openSettings = jest.fn();
   device.subscribeToSettingsRequests(openSettings);
 
-  await press('Open Settings');
+  await pressButton('Open Settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
@@ -90,7 +90,7 @@ test('a missing camera is explained', async () => {
 test('the torch button turns the torch on', async () => {
   await openScanner();
 
-  await press('Turn torch on');
+  await pressButton('Turn torch on');
 
   expect(screen.getByTestId('camera-with-torch')).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('Confirm masks the secret until it is asked for', async () => {
   await scanCode(await openScanner(), LINK);
   expect(getFieldValue('Secret')).toBe('•••• •••• •••• ••••');
 
-  await press('Show secret');
+  await pressButton('Show secret');
 
   expect(getFieldValue('Secret')).toBe('GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ');
 });
@@ -149,16 +149,16 @@ describe('a Google export of several codes', () => {
     await scanExportCodes(await openScanner(), [7, 0, 1, 2, 3, 6, 5, 4]);
     expect(screen.getByText('All 8 codes of the Google export were read')).toBeOnTheScreen();
 
-    await press('Import 80');
+    await pressButton('Import 80');
 
     expect(screen.getByText('Imported 80 accounts')).toBeOnTheScreen();
   });
 
   test('names the missing codes before a partial import', async () => {
     await scanExportCodes(await openScanner(), [0, 2, 3, 5, 6]);
-    await press('Review 50 accounts');
+    await pressButton('Review 50 accounts');
 
-    await press('Import 50');
+    await pressButton('Import 50');
 
     expect(
       screen.getByText(/^Codes 2, 5 and 8 of the 8 .* Keep Google Authenticator/),
@@ -168,9 +168,9 @@ describe('a Google export of several codes', () => {
   test('Scan more adds to the same review', async () => {
     const device = await openScanner();
     await scanExportCodes(device, [0, 1, 2, 3, 4, 5, 6]);
-    await press('Review 70 accounts');
+    await pressButton('Review 70 accounts');
 
-    await press('Scan more');
+    await pressButton('Scan more');
     await scanExportCodes(device, [7]);
 
     expect(screen.getByRole('button', {name: 'Import 80'})).toBeOnTheScreen();

@@ -12,9 +12,9 @@ import {
   leaveAndReturn,
   openAddOption,
   openRowMenu,
-  perform,
+  runAction,
   PLATFORMS,
-  press,
+  pressButton,
   pressRadio,
   provideImages,
   queryRenderedCodes,
@@ -45,7 +45,7 @@ describe.each(PLATFORMS)('acceptance checks on %s', platform => {
 
     await scanCode(device, `otpauth://totp/Example:amy@test?secret=${RFC_SECRET_BASE32}`);
     expect([getFieldValue('Issuer'), getFieldValue('Label')]).toEqual(['Example', 'amy@test']);
-    await press('Save');
+    await pressButton('Save');
 
     expect(getRow('amy@test')).toHaveAccessibleName('Example, amy@test, 2 8 7 0 8 2');
   });
@@ -58,7 +58,7 @@ describe.each(PLATFORMS)('acceptance checks on %s', platform => {
     await scanCode(device, encodeMigrationUri([...createAccounts(3), hotpAccount]));
     expect(screen.getAllByRole('checkbox', {checked: true})).toHaveLength(3);
     expect(screen.getAllByText('Counter-based codes not supported')).toHaveLength(1);
-    await press('Import 3');
+    await pressButton('Import 3');
 
     expect(getRowLabels()).toEqual(['user0@test', 'user1@test', 'user2@test']);
   });
@@ -78,7 +78,7 @@ describe.each(PLATFORMS)('acceptance checks on %s', platform => {
     jest.setSystemTime(50_000);
     const {clipboard} = await launchApp({platform, accounts: [createAccount()]});
 
-    await perform(() => fireEvent.press(getRow('amy@test')));
+    await runAction(() => fireEvent.press(getRow('amy@test')));
     expect(clipboard.pasteText()).toBe('287082');
     await advanceTime(12_000);
 
@@ -99,7 +99,7 @@ describe.each(PLATFORMS)('acceptance checks on %s', platform => {
   test('8. Switcher cover', async () => {
     const {appState} = await launchApp({platform, accounts: [createAccount()]});
 
-    await perform(() => appState.setStatus(platform === 'ios' ? 'inactive' : 'background'));
+    await runAction(() => appState.setStatus(platform === 'ios' ? 'inactive' : 'background'));
 
     expect(screen.getByTestId('privacy-cover')).toHaveStyle({backgroundColor: '#F2F5F4'});
     expect(queryRenderedCodes()).toEqual([]);
@@ -109,13 +109,13 @@ describe.each(PLATFORMS)('acceptance checks on %s', platform => {
 describe('acceptance checks with a watch', () => {
   test('9. Watch sync', async () => {
     const {watch, watchLink} = await launchApp({watchControls: {isPaired: true}});
-    await perform(() => watchLink.setInRange(false));
+    await runAction(() => watchLink.setInRange(false));
     await fillManualEntry({secret: RFC_SECRET_BASE32});
-    await press('Save');
+    await pressButton('Save');
     expect(screen.getByText('Watch pending')).toBeOnTheScreen();
     expect(watch.getDisplay().kind).toBe('empty');
 
-    await perform(() => watchLink.setInRange(true));
+    await runAction(() => watchLink.setInRange(true));
 
     expect(watch.getDisplay().accounts).toMatchObject([
       {issuer: 'Example', label: 'amy@test', secret: createAccount().secret, period: 30},
@@ -128,8 +128,8 @@ describe('acceptance checks with a watch', () => {
     expect(watch.getDisplay().accounts).toHaveLength(2);
 
     await openRowMenu('user0@test');
-    await press('Delete');
-    await press('Delete');
+    await pressButton('Delete');
+    await pressButton('Delete');
 
     expect(watch.getDisplay().accounts).toMatchObject([{label: 'user1@test'}]);
   });

@@ -1,7 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {createAccount} from '../createAccount';
 import {damageSnapshot, upgradeSnapshot} from '../fakes/tamperWithVault';
-import {createDevice, getRowLabels, leaveAndReturn, PLATFORMS, press, renderApp} from './renderApp';
+import {
+  createDevice,
+  getRowLabels,
+  leaveAndReturn,
+  PLATFORMS,
+  pressButton,
+  renderApp,
+} from './renderApp';
 
 const accounts = [createAccount()];
 const DELETE_BUTTON = {name: 'Delete these accounts'};
@@ -52,8 +59,8 @@ describe.each(PLATFORMS)('on %s', platform => {
   test('deleting the affected accounts opens an empty list', async () => {
     await launchAfter(replacePasscode, platform);
 
-    await press('Delete these accounts');
-    await press('Delete');
+    await pressButton('Delete these accounts');
+    await pressButton('Delete');
 
     expect(screen.getByText('No accounts yet')).toBeOnTheScreen();
   });
@@ -63,8 +70,8 @@ test('cancelling a reset deletes nothing', async () => {
   const device = await launchAfter(({storage}) => damageSnapshot(storage));
   const storedEntries = new Map(device.storage);
 
-  await press('Delete these accounts');
-  await press('Cancel');
+  await pressButton('Delete these accounts');
+  await pressButton('Cancel');
 
   expect(device.storage).toEqual(storedEntries);
 });
@@ -73,8 +80,8 @@ test('a failed reset is reported', async () => {
   const {keystore} = await launchAfter(({storage}) => damageSnapshot(storage));
   keystore.setFault(step => step.operation === 'deleteItem');
 
-  await press('Delete these accounts');
-  await press('Delete');
+  await pressButton('Delete these accounts');
+  await pressButton('Delete');
 
   expect(screen.getByText('Couldn’t delete them. Try again.')).toBeOnTheScreen();
 });
@@ -90,7 +97,7 @@ test('Retry opens the vault once reads succeed', async () => {
   const {keystore} = await launchAfter(failReads);
   keystore.setFault(null);
 
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(getRowLabels()).toEqual(['amy@test']);
 });
@@ -98,7 +105,7 @@ test('Retry opens the vault once reads succeed', async () => {
 test('a failed Retry offers a reset', async () => {
   await launchAfter(failReads);
 
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(screen.getByRole('button', DELETE_BUTTON)).toBeOnTheScreen();
 });
@@ -107,7 +114,7 @@ test('a cancelled Retry offers no reset', async () => {
   const {authenticator} = await launchAfter(failReads);
   authenticator.setOutcome('cancel');
 
-  await press('Retry');
+  await pressButton('Retry');
 
   expect(screen.queryByRole('button', DELETE_BUTTON)).toBeNull();
 });

@@ -4,8 +4,8 @@ import {
   fillManualEntry,
   launchApp,
   leaveAndReturn,
-  perform,
-  press,
+  runAction,
+  pressButton,
   runRowAction,
 } from './renderApp';
 
@@ -19,9 +19,9 @@ async function launchWithOtherVault() {
   device.keystore.removePasscode();
   device.keystore.setPasscode();
   await leaveAndReturn(device);
-  await press('Delete these accounts');
-  await press('Delete');
-  await press('Watch pending');
+  await pressButton('Delete these accounts');
+  await pressButton('Delete');
+  await pressButton('Watch pending');
   return device;
 }
 
@@ -41,10 +41,10 @@ test.each([
   ['Your watch is up to date', 'Watch synced', () => undefined],
 ])('"%s" is behind the header’s "%s"', async (title, headerLabel, changeWatch) => {
   const device = await launchWithWatch();
-  await perform(() => changeWatch(device));
+  await runAction(() => changeWatch(device));
   await runRowAction('user1@test', 'togglePin');
 
-  await press(headerLabel);
+  await pressButton(headerLabel);
 
   expect(screen.getByText(title)).toBeOnTheScreen();
 });
@@ -54,11 +54,11 @@ test('a newly installed watch app has to be opened once', async () => {
     watchControls: {isAppInstalled: false},
     accounts: createAccounts(1),
   });
-  await perform(() => device.watchLink.setAppInstalled(true));
-  await press('Watch pending');
+  await runAction(() => device.watchLink.setAppInstalled(true));
+  await pressButton('Watch pending');
   expect(screen.getByText('Open the app on your watch')).toBeOnTheScreen();
 
-  await perform(device.watchLink.openWatchApp);
+  await runAction(device.watchLink.openWatchApp);
 
   expect(getWatchLabels(device)).toEqual(['user0@test']);
 });
@@ -74,20 +74,20 @@ test('the watch shows pinned accounts first', async () => {
 test('an erased watch is filled again without a tap', async () => {
   const device = await launchWithWatch();
 
-  await perform(device.watch.reset);
+  await runAction(device.watch.reset);
 
   expect(getWatchLabels(device)).toEqual(['user0@test', 'user1@test']);
 });
 
 test('Sync again recovers from a failed send', async () => {
   const device = await launchWithWatch();
-  await perform(device.watchLink.closeWatchApp);
+  await runAction(device.watchLink.closeWatchApp);
   device.watchLink.setContextFailure('send_failed');
   await runRowAction('user1@test', 'togglePin');
   device.watchLink.setContextFailure(null);
-  await press('Watch pending');
+  await pressButton('Watch pending');
 
-  await press('Sync again');
+  await pressButton('Sync again');
 
   expect(screen.getByText('Your watch is up to date')).toBeOnTheScreen();
 });
@@ -95,7 +95,7 @@ test('Sync again recovers from a failed send', async () => {
 test('Keep leaves another vault’s accounts on the watch', async () => {
   const device = await launchWithOtherVault();
 
-  await press('Keep');
+  await pressButton('Keep');
 
   expect(getWatchLabels(device)).toHaveLength(2);
 });
@@ -103,8 +103,8 @@ test('Keep leaves another vault’s accounts on the watch', async () => {
 test('Replace sends this phone’s list after a confirmation', async () => {
   const {watch} = await launchWithOtherVault();
 
-  await press('Replace');
-  await press('Replace accounts');
+  await pressButton('Replace');
+  await pressButton('Replace accounts');
 
   expect(watch.getDisplay().kind).toBe('empty');
   expect(screen.getByText('Your watch is up to date')).toBeOnTheScreen();
@@ -112,14 +112,14 @@ test('Replace sends this phone’s list after a confirmation', async () => {
 
 test('Replace still applies when a later commit supersedes its payload', async () => {
   const device = await launchWithOtherVault();
-  await perform(() => device.watchLink.setInRange(false));
-  await press('Replace');
-  await press('Replace accounts');
-  await press('Back');
+  await runAction(() => device.watchLink.setInRange(false));
+  await pressButton('Replace');
+  await pressButton('Replace accounts');
+  await pressButton('Back');
   await fillManualEntry({secret: 'GEZDGNBVGY3TQOJQ'});
-  await press('Save');
+  await pressButton('Save');
 
-  await perform(() => device.watchLink.setInRange(true));
+  await runAction(() => device.watchLink.setInRange(true));
 
   expect(getWatchLabels(device)).toEqual(['amy@test']);
 });
@@ -127,7 +127,7 @@ test('Replace still applies when a later commit supersedes its payload', async (
 test('Android explains "No watch" without steps that do not apply', async () => {
   await launchApp({platform: 'android'});
 
-  await press('No watch');
+  await pressButton('No watch');
 
   expect(screen.getByText('No watch on Android')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Sync again'})).toBeNull();

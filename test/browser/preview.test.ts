@@ -35,11 +35,11 @@ afterEach(async () => {
 });
 
 async function addAccount() {
-  await preview.press('Add account', 'Enter manually');
-  await preview.type('Issuer', 'Example');
-  await preview.type('Label', 'amy@test');
-  await preview.type('Secret', RFC_SECRET_BASE32);
-  await preview.press('Save$');
+  await preview.pressButtons('Add account', 'Enter manually');
+  await preview.typeText('Issuer', 'Example');
+  await preview.typeText('Label', 'amy@test');
+  await preview.typeText('Secret', RFC_SECRET_BASE32);
+  await preview.pressButtons('Save$');
   await preview.waitForText('Account added');
 }
 
@@ -59,7 +59,7 @@ test('a new user unlocks, enters a setup key and copies the right code', async (
   await preview.waitForText('Unlock to view codes');
   await preview.selectControl('Authentication', 'biometry');
 
-  await preview.press('Unlock', 'Example');
+  await preview.pressButtons('Unlock', 'Example');
 
   await preview.waitForText('Copied — expires in 20s');
   const clipboard = preview.page.getByLabel('Clipboard').filter({hasText: /\d/});
@@ -75,12 +75,12 @@ test('the watch shows the code of an added account', async () => {
 });
 
 test('a real screenshot is decoded and imported', async () => {
-  await preview.press('Add account', 'Import from photos');
+  await preview.pressButtons('Add account', 'Import from photos');
 
   await preview.page
     .getByLabel('From this computer')
     .setInputFiles(join(__dirname, '../fixtures/images/two-qr-codes.png'));
-  await preview.press('Import 2');
+  await preview.pressButtons('Import 2');
 
   await preview.waitForText('Imported 2 accounts');
   assert.deepEqual(await getRowTitles(3), ['Example', 'Example']);
@@ -88,22 +88,22 @@ test('a real screenshot is decoded and imported', async () => {
 
 test('a backup restores the accounts after the passcode was removed', async () => {
   await addAccount();
-  await preview.press('Settings', 'Save a backup');
-  await preview.type('Password', PASSWORD);
-  await preview.type('Repeat password', PASSWORD);
+  await preview.pressButtons('Settings', 'Save a backup');
+  await preview.typeText('Password', PASSWORD);
+  await preview.typeText('Repeat password', PASSWORD);
   const [download] = await Promise.all([
     preview.page.waitForEvent('download'),
-    preview.press('Save backup'),
+    preview.pressButtons('Save backup'),
   ]);
-  await preview.press('Done');
+  await preview.pressButtons('Done');
 
   await preview.clickControl('Remove passcode');
   await preview.waitForText('Set a device passcode');
   await preview.clickControl('Set passcode');
-  await preview.press('Restore a backup', 'Delete and restore');
+  await preview.pressButtons('Restore a backup', 'Delete and restore');
   await preview.page.getByLabel('From this computer').setInputFiles(await download.path());
-  await preview.type('Password', PASSWORD);
-  await preview.press('Unlock file', 'Import 1');
+  await preview.typeText('Password', PASSWORD);
+  await preview.pressButtons('Unlock file', 'Import 1');
 
   assert.equal(
     await preview.getButton(/^Example/).getAttribute('aria-label'),
@@ -131,7 +131,7 @@ test('a row that is dragged by its handle keeps its position after a relaunch', 
 test('the 500th account is in view after Save', async () => {
   await preview.relaunchWith('500');
   await preview.getButton(/^GitHub, user1@/).click({delay: 700});
-  await preview.press('Delete', 'Delete');
+  await preview.pressButtons('Delete', 'Delete');
 
   await addAccount();
 
